@@ -1,0 +1,15 @@
+export interface Clock {
+  getNow(): Date;
+}
+
+export type AppActivity = "active" | "inactive" | "background";
+
+export interface Lifecycle {
+  /** Returns a function that removes `listener`. */
+  subscribe(listener: (activity: AppActivity) => void): () => void;
+  hideSplashScreen(): void;
+}
+
+export interface Random {
+  createId(): string;
+}

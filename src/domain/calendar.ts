@@ -1,0 +1,47 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { set } from "date-fns/set";
+
+/** A calendar date in the local time zone, formatted as YYYY-MM-DD. */
+export type LocalDate = string;
+
+/** A UTC timestamp in the format of `Date.toISOString`. */
+export type Instant = string;
+
+export interface TimeOfDay {
+  hours: number;
+  minutes: number;
+}
+
+export function toLocalDate(instant: Date | Instant | number): LocalDate {
+  return formatISO(instant, { representation: "date" });
+}
+
+/** Returns local midnight at the start of `date`. */
+export function parseLocalDate(date: LocalDate): Date {
+  return parseISO(date);
+}
+
+export function combineDateAndTime(date: LocalDate, time: TimeOfDay): Date {
+  return set(parseISO(date), time);
+}
+
+/** Counts calendar days; the result is negative when `end` precedes `start`. */
+export function countDaysBetween(start: LocalDate, end: LocalDate): number {
+  return differenceInCalendarDays(parseISO(end), parseISO(start));
+}
+
+/** Returns the 1-based day number of `date` in a period that begins on `start`. */
+export function getDayNumber(start: LocalDate, date: LocalDate): number {
+  return countDaysBetween(start, date) + 1;
+}
+
+export function getWeekNumber(dayNumber: number): number {
+  return Math.ceil(dayNumber / 7);
+}
+
+export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDays(parseISO(date), dayCount));
+}

@@ -1,0 +1,31 @@
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key
+): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number
+): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter((other) => other !== item)
+    : [...items, item];
+}
+
+/** `Object.keys` for a record whose keys are statically known. */
+export function listKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
+  return Object.keys(record) as Key[];
+}

@@ -1,0 +1,52 @@
+import { format } from "date-fns/format";
+
+import {
+  countDaysBetween,
+  parseLocalDate,
+  toLocalDate,
+  type Instant,
+  type LocalDate
+} from "./calendar";
+
+const RELATIVE_DAY_NAMES: Record<number, string> = {
+  [-1]: "yesterday",
+  0: "today",
+  1: "tomorrow"
+};
+
+/** "17 Feb", with the year appended when it differs from that of `today`. */
+export function formatDate(date: LocalDate, today?: LocalDate): string {
+  const isCurrentYear = date.slice(0, 4) === today?.slice(0, 4);
+  return format(parseLocalDate(date), isCurrentYear ? "d MMM" : "d MMM yyyy");
+}
+
+/** "Thursday 7 January" */
+export function formatLongDate(date: LocalDate): string {
+  return format(parseLocalDate(date), "EEEE d MMMM");
+}
+
+export function formatTime(instant: Date | Instant | number): string {
+  return format(instant, "HH:mm");
+}
+
+/** "today", "yesterday", "tomorrow" or "17 Feb" */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? formatDate(date, today);
+}
+
+/** "yesterday, 19:10" */
+export function formatDateTime(instant: Instant, today: LocalDate): string {
+  return `${formatRelativeDate(toLocalDate(instant), today)}, ${formatTime(instant)}`;
+}
+
+/** "today", "yesterday" or "2 days ago" */
+export function formatDaysAgo(instant: Instant, today: LocalDate): string {
+  const dayCount = Math.max(0, countDaysBetween(toLocalDate(instant), today));
+  return RELATIVE_DAY_NAMES[-dayCount] ?? `${dayCount} days ago`;
+}
+
+/** "Today" or "2 d ago", for tiles. */
+export function formatDaysAgoShort(instant: Instant, today: LocalDate): string {
+  const dayCount = countDaysBetween(toLocalDate(instant), today);
+  return dayCount <= 0 ? "Today" : `${dayCount} d ago`;
+}

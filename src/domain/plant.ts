@@ -1,0 +1,82 @@
+import type { Instant, LocalDate } from "./calendar";
+import type { Strain } from "./strain";
+
+export const STAGES = {
+  seedling: "Seedling",
+  veg: "Veg",
+  flower: "Flower",
+  drying: "Drying",
+  done: "Done",
+  dead: "Dead"
+};
+export type Stage = keyof typeof STAGES;
+
+/** In order of development. */
+export const ACTIVE_STAGES: Stage[] = ["seedling", "veg", "flower"];
+
+export interface StageChange {
+  stage: Stage;
+  date: LocalDate;
+}
+
+/** `stage`, `flowerStart` and `harvestDate` are projections; see `toStageFields`. */
+export interface StageFields {
+  stageChanges: StageChange[];
+  stage: Stage;
+  flowerStart: LocalDate | null;
+  harvestDate: LocalDate | null;
+}
+
+export interface Plant extends StageFields {
+  id: string;
+  projectId: string;
+  strainId: string | null;
+  name: string;
+  germDate: LocalDate | null;
+}
+
+export interface PlantSummary extends Plant {
+  strain: Strain | null;
+  projectName: string;
+  lastWateredAt: Instant | null;
+}
+
+export function isActive({ stage }: { stage: Stage }): boolean {
+  return ACTIVE_STAGES.includes(stage);
+}
+
+export function isFinished({ stage }: { stage: Stage }): boolean {
+  return stage === "done" || stage === "dead";
+}
+
+/** Returns a seedling with an empty stage history. */
+export function createPlant(id: string, projectId: string): Plant {
+  return {
+    id,
+    projectId,
+    strainId: null,
+    name: "",
+    germDate: null,
+    stageChanges: [],
+    stage: "seedling",
+    flowerStart: null,
+    harvestDate: null
+  };
+}
+
+/** Returns `count` names "<baseName> N", continuing after the highest N in `existingNames`. */
+export function generateNumberedNames(
+  baseName: string,
+  count: number,
+  existingNames: string[]
+): string[] {
+  const usedNumbers = existingNames
+    .filter((name) => name.startsWith(`${baseName} `))
+    .map((name) => Number(name.slice(baseName.length + 1)))
+    .filter(Number.isInteger);
+  const firstNumber = Math.max(0, ...usedNumbers) + 1;
+  return Array.from(
+    { length: count },
+    (_, index) => `${baseName} ${firstNumber + index}`
+  );
+}

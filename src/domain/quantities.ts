@@ -1,0 +1,78 @@
+import type { UnitSettings } from "./settings";
+
+export const LITRES_PER_GALLON = 3.785411784;
+
+/** A display unit: displayed value = metric value × `scale` + `offset`. */
+export interface Unit {
+  label: string;
+  decimals: number;
+  scale?: number;
+  offset?: number;
+}
+
+/** A metric unit, its valid range, and the unit that each setting replaces it with. */
+interface QuantityDefinition extends Unit {
+  min: number;
+  max: number;
+  alternatives?: Partial<Record<UnitSettings[keyof UnitSettings], Unit>>;
+}
+
+const DEFINITIONS = {
+  temperature: {
+    label: "°C",
+    decimals: 1,
+    min: -20,
+    max: 60,
+    alternatives: { fahrenheit: { label: "°F", decimals: 1, scale: 1.8, offset: 32 } }
+  },
+  percent: { label: "%", decimals: 1, min: 0, max: 100 },
+  ph: { label: "", decimals: 2, min: 0, max: 14 },
+  ec: {
+    label: "mS/cm",
+    decimals: 2,
+    min: 0,
+    max: 10,
+    alternatives: {
+      ppm500: { label: "ppm (500)", decimals: 0, scale: 500 },
+      ppm700: { label: "ppm (700)", decimals: 0, scale: 700 }
+    }
+  },
+  waterAmount: {
+    label: "ml",
+    decimals: 0,
+    min: 0,
+    max: 100_000,
+    alternatives: {
+      gallons: { label: "gal", decimals: 2, scale: 0.001 / LITRES_PER_GALLON }
+    }
+  },
+  volume: {
+    label: "L",
+    decimals: 2,
+    min: 0,
+    max: 10_000,
+    alternatives: { gallons: { label: "gal", decimals: 2, scale: 1 / LITRES_PER_GALLON } }
+  },
+  height: {
+    label: "cm",
+    decimals: 1,
+    min: 0,
+    max: 900,
+    alternatives: { gallons: { label: "in", decimals: 1, scale: 1 / 2.54 } }
+  },
+  airflow: {
+    label: "m³/h",
+    decimals: 0,
+    min: 0,
+    max: 50_000,
+    alternatives: { gallons: { label: "CFM", decimals: 0, scale: 1 / 1.69901079552 } }
+  },
+  power: { label: "W", decimals: 0, min: 0, max: 50_000 },
+  latitude: { label: "°", decimals: 4, min: -90, max: 90 },
+  lightHours: { label: "h", decimals: 1, min: 0, max: 24 },
+  plantCount: { label: "", decimals: 0, min: 1, max: 100 }
+} satisfies Record<string, QuantityDefinition>;
+
+export type Quantity = keyof typeof DEFINITIONS;
+
+export const QUANTITIES: Record<Quantity, QuantityDefinition> = DEFINITIONS;

@@ -1,0 +1,25 @@
+export const TEMPERATURE_UNITS = { celsius: "°C", fahrenheit: "°F" };
+export const VOLUME_UNITS = { litres: "Litres", gallons: "US gallons" };
+export const EC_SCALES = { ms: "EC (mS/cm)", ppm500: "ppm 500", ppm700: "ppm 700" };
+export const THEME_MODES = { system: "System", light: "Light", dark: "Dark" };
+
+export type TabName = "Grows" | "Lab" | "Genetics" | "Harvest" | "More";
+
+export interface UnitSettings {
+  temperatureUnit: keyof typeof TEMPERATURE_UNITS;
+  volumeUnit: keyof typeof VOLUME_UNITS;
+  ecScale: keyof typeof EC_SCALES;
+}
+
+export interface Settings extends UnitSettings {
+  themeMode: keyof typeof THEME_MODES;
+  lastTab: TabName;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  temperatureUnit: "celsius",
+  volumeUnit: "litres",
+  ecScale: "ms",
+  themeMode: "system",
+  lastTab: "Grows"
+};

@@ -1,0 +1,48 @@
+export const MISSING_VALUE = "–";
+
+/** "1 plant", "3 plants" */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** Lowercases `text` and removes its diacritics, for matching. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase()
+    .trim();
+}
+
+/** Sorts in natural order ("Plant 2" before "Plant 10"), ignoring case and diacritics. */
+export function sortByName<Item extends { name: string }>(
+  items: readonly Item[]
+): Item[] {
+  // Precomputed keys avoid Intl.Collator, which crosses into native code per comparison in Hermes.
+  return items
+    .map((item) => ({
+      item,
+      key: normalizeText(item.name).replace(/\d+/g, (digits) => digits.padStart(9, "0"))
+    }))
+    .sort((left, right) => compareText(left.key, right.key))
+    .map(({ item }) => item);
+}
+
+/** Compares by code unit, which is chronological order for ISO dates. */
+export function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}

@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+import {
+  ENTRY_MEASUREMENTS,
+  ENTRY_TYPES,
+  hasContent,
+  normalizeEntry,
+  TECHNIQUES,
+  WATER_KINDS,
+  type EntryMeasurement
+} from "../logEntry";
+import { defineChoice, defineOptionalNumber, noteSchema } from "./fields";
+
+const measurementFields = Object.fromEntries(
+  Object.entries(ENTRY_MEASUREMENTS).map(([field, { quantity }]) => [
+    field,
+    defineOptionalNumber(quantity)
+  ])
+) as Record<EntryMeasurement, z.ZodNullable<z.ZodNumber>>;
+
+export const entrySchema = z.transform(normalizeEntry).pipe(
+  z
+    .object({
+      ...measurementFields,
+      id: z.string(),
+      projectId: z.string(),
+      plantIds: z.array(z.string()),
+      type: defineChoice(ENTRY_TYPES),
+      at: z.iso.datetime().nullable(),
+      waterKind: defineChoice(WATER_KINDS).nullable(),
+      technique: defineChoice(TECHNIQUES).nullable(),
+      amountMode: z.enum(["total", "each"]).optional(),
+      note: noteSchema
+    })
+    .refine(hasContent, {
+      path: ["type"],
+      message: "This entry is empty. Fill in something to save."
+    })
+);

@@ -1,0 +1,4 @@
+import growsAndJournal from "./0000_grows_and_journal.sql";
+
+/** In order. A database's `user_version` is the number of scripts applied to it. */
+export const MIGRATIONS: string[] = [growsAndJournal];

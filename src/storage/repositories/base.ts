@@ -1,0 +1,48 @@
+import { eq } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+
+import { UserFacingError } from "@/domain/errors";
+
+export abstract class Repository {
+  constructor(protected readonly orm: SqliteRemoteDatabase) {}
+}
+
+/** Operations common to every table whose primary key is `id`. */
+export abstract class RecordRepository<Row extends { id: string }> extends Repository {
+  protected abstract readonly table: SQLiteTable & {
+    id: SQLiteColumn;
+    $inferSelect: Row;
+  };
+
+  async find(id: string): Promise<Row | null> {
+    const [row] = await this.orm.select().from(this.table).where(eq(this.table.id, id));
+    return (row as Row | undefined) ?? null;
+  }
+
+  /** Like `find`, but rejects when no row has `id`. */
+  async get(id: string): Promise<Row> {
+    const row = await this.find(id);
+    if (!row) throw new UserFacingError("That record has been deleted.");
+    return row;
+  }
+
+  /** Inserts or updates `row`. Properties that are not columns are ignored. */
+  async save(row: Row): Promise<void> {
+    const table: SQLiteTable = this.table;
+    const { id, ...changes } = row;
+    await this.orm
+      .insert(table)
+      .values(row)
+      .onConflictDoUpdate({ target: this.table.id, set: changes });
+  }
+
+  async update(id: string, changes: Partial<Row>): Promise<void> {
+    const table: SQLiteTable = this.table;
+    await this.orm.update(table).set(changes).where(eq(this.table.id, id));
+  }
+
+  async delete(id: string): Promise<void> {
+    await this.orm.delete(this.table).where(eq(this.table.id, id));
+  }
+}

@@ -1,0 +1,87 @@
+import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+
+import type { EntrySummary, EntryType, LogEntry } from "@/domain/logEntry";
+
+import { plants } from "../schema/grows";
+import { entries, entryPlants } from "../schema/journal";
+import { RecordRepository } from "./base";
+import { selectArray } from "./expressions";
+import { matchOlderThan, PAGE_SIZE, type Cursor } from "./paging";
+
+/** With `plantId`, matches that plant's entries in every project it has been in. */
+export interface EntryFilter {
+  projectId: string;
+  plantId?: string | null;
+  type?: EntryType | null;
+}
+
+const linkedPlants = sql`${entryPlants} link join ${plants} on ${plants.id} = link.plant_id where link.entry_id = ${entries.id}`;
+
+const summaryColumns = {
+  ...getTableColumns(entries),
+  plantIds: selectArray<string>(plants.id, linkedPlants),
+  plantNames: selectArray<string>(plants.name, linkedPlants)
+};
+
+export class EntryRepository extends RecordRepository<typeof entries.$inferSelect> {
+  protected readonly table = entries;
+
+  async findSummary(id: string): Promise<EntrySummary | null> {
+    const [entry] = await this.orm
+      .select(summaryColumns)
+      .from(entries)
+      .where(eq(entries.id, id));
+    return entry ?? null;
+  }
+
+  async findLatest(filter: EntryFilter): Promise<EntrySummary | null> {
+    const [entry] = await this.listPage(filter, null, 1);
+    return entry ?? null;
+  }
+
+  /** Returns up to `limit` entries older than `cursor`, newest first. */
+  listPage(
+    { projectId, plantId, type }: EntryFilter,
+    cursor: Cursor | null,
+    limit = PAGE_SIZE
+  ): Promise<EntrySummary[]> {
+    if (plantId) {
+      return this.orm
+        .select(summaryColumns)
+        .from(entryPlants)
+        .innerJoin(entries, eq(entries.id, entryPlants.entryId))
+        .where(
+          and(
+            eq(entryPlants.plantId, plantId),
+            type ? eq(entryPlants.type, type) : undefined,
+            matchOlderThan(cursor, entryPlants.at, entryPlants.entryId)
+          )
+        )
+        .orderBy(desc(entryPlants.at), desc(entryPlants.entryId))
+        .limit(limit);
+    }
+    return this.orm
+      .select(summaryColumns)
+      .from(entries)
+      .where(
+        and(
+          eq(entries.projectId, projectId),
+          type ? eq(entries.type, type) : undefined,
+          matchOlderThan(cursor, entries.at, entries.id)
+        )
+      )
+      .orderBy(desc(entries.at), desc(entries.id))
+      .limit(limit);
+  }
+
+  override async save(entry: LogEntry): Promise<void> {
+    const { id: entryId, at, type, plantIds } = entry;
+    await super.save(entry);
+    await this.orm.delete(entryPlants).where(eq(entryPlants.entryId, entryId));
+    if (plantIds.length > 0) {
+      await this.orm
+        .insert(entryPlants)
+        .values(plantIds.map((plantId) => ({ plantId, at, entryId, type })));
+    }
+  }
+}

@@ -1,0 +1,23 @@
+import { isNull, notInArray, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+
+import { NON_WATERING_KINDS } from "@/domain/logEntry";
+
+import { entries } from "../schema/journal";
+
+/** Matches the Water/Feed entries that count as a watering. */
+export const isWateringKind = or(
+  isNull(entries.waterKind),
+  notInArray(entries.waterKind, NON_WATERING_KINDS)
+);
+
+/** Embeds a single-column `query` as a scalar subquery. */
+export function selectScalar<Value>(query: SQLWrapper): SQL<Value> {
+  return sql<Value>`${query}`;
+}
+
+/** Aggregates `column` over the rows of `source` (a FROM clause) into an array. */
+export function selectArray<Value>(column: SQLWrapper, source: SQL): SQL<Value[]> {
+  // Nesting keeps table qualifiers, which drizzle strips from top-level selected columns.
+  const subquery = sql`select json_group_array(${column}) from ${source}`;
+  return sql`(${subquery})`.mapWith((json: string): Value[] => JSON.parse(json));
+}

@@ -1,0 +1,109 @@
+import { and, desc, eq, getTableColumns, inArray, ne, notExists } from "drizzle-orm";
+import { alias } from "drizzle-orm/sqlite-core";
+
+import type { Instant } from "@/domain/calendar";
+import {
+  generateNumberedNames,
+  type Plant,
+  type PlantSummary,
+  type Stage
+} from "@/domain/plant";
+import { sortByName } from "@/domain/text";
+
+import { plants, projects } from "../schema/grows";
+import { entries, entryPlants } from "../schema/journal";
+import { strains } from "../schema/strains";
+import { RecordRepository } from "./base";
+import { isWateringKind, selectScalar } from "./expressions";
+
+export interface PlantFilter {
+  ids?: string[];
+  projectId?: string;
+  strainId?: string;
+  stages?: Stage[];
+  /** Whether the plant's project is archived. */
+  archived?: boolean;
+}
+
+export class PlantRepository extends RecordRepository<Plant> {
+  protected readonly table = plants;
+
+  async list({
+    ids,
+    projectId,
+    strainId,
+    stages,
+    archived
+  }: PlantFilter): Promise<PlantSummary[]> {
+    const lastWatering = this.orm
+      .select({ at: entryPlants.at })
+      .from(entryPlants)
+      .innerJoin(entries, eq(entries.id, entryPlants.entryId))
+      .where(
+        and(
+          eq(entryPlants.plantId, plants.id),
+          eq(entryPlants.type, "water"),
+          isWateringKind
+        )
+      )
+      .orderBy(desc(entryPlants.at))
+      .limit(1);
+    const rows = await this.orm
+      .select({
+        ...getTableColumns(plants),
+        strain: strains,
+        projectName: projects.name,
+        lastWateredAt: selectScalar<Instant | null>(lastWatering)
+      })
+      .from(plants)
+      .innerJoin(projects, eq(projects.id, plants.projectId))
+      .leftJoin(strains, eq(strains.id, plants.strainId))
+      .where(
+        and(
+          ids && inArray(plants.id, ids),
+          archived === undefined ? undefined : eq(projects.archived, archived),
+          stages && inArray(plants.stage, stages),
+          projectId ? eq(plants.projectId, projectId) : undefined,
+          strainId ? eq(plants.strainId, strainId) : undefined
+        )
+      );
+    return sortByName(rows);
+  }
+
+  async findSummary(id: string): Promise<PlantSummary | null> {
+    const [summary] = await this.list({ ids: [id] });
+    return summary ?? null;
+  }
+
+  /** Saves `count` copies of `template`, numbered after the same-named plants of its project. */
+  async saveNumberedCopies(
+    template: Plant,
+    count: number,
+    createId: () => string
+  ): Promise<void> {
+    const siblings = await this.list({ projectId: template.projectId });
+    const names = generateNumberedNames(
+      template.name,
+      count,
+      siblings.map(({ name }) => name)
+    );
+    for (const name of names) await this.save({ ...template, id: createId(), name });
+  }
+
+  /** Also deletes the entries that reference no other plant. */
+  override async delete(id: string): Promise<void> {
+    const otherLinks = alias(entryPlants, "other_links");
+    const otherPlants = this.orm
+      .select({ id: otherLinks.plantId })
+      .from(otherLinks)
+      .where(
+        and(eq(otherLinks.entryId, entryPlants.entryId), ne(otherLinks.plantId, id))
+      );
+    const exclusiveEntries = this.orm
+      .select({ id: entryPlants.entryId })
+      .from(entryPlants)
+      .where(and(eq(entryPlants.plantId, id), notExists(otherPlants)));
+    await this.orm.delete(entries).where(inArray(entries.id, exclusiveEntries));
+    await super.delete(id);
+  }
+}

@@ -1,0 +1,87 @@
+import { and, countDistinct, desc, eq, getTableColumns, ne, type SQL } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+
+import type { Instant } from "@/domain/calendar";
+import type { Project, ProjectSummary } from "@/domain/project";
+
+import { equipment, plants, projects } from "../schema/grows";
+import { entries, entryPlants } from "../schema/journal";
+import { RecordRepository } from "./base";
+import { isWateringKind, selectScalar } from "./expressions";
+
+/** What deleting a project removes. */
+export interface ProjectContents {
+  plantCount: number;
+  equipmentCount: number;
+  entryCount: number;
+  /** Plants now in another project that have entries in this one. */
+  movedPlantCount: number;
+}
+
+export class ProjectRepository extends RecordRepository<Project> {
+  protected readonly table = projects;
+
+  list(): Promise<Project[]> {
+    return this.orm
+      .select()
+      .from(projects)
+      .orderBy(projects.archived, desc(projects.startDate));
+  }
+
+  listSummaries(archived: boolean): Promise<ProjectSummary[]> {
+    return this.selectSummaries(eq(projects.archived, archived));
+  }
+
+  async findSummary(id: string): Promise<ProjectSummary | null> {
+    const [summary] = await this.selectSummaries(eq(projects.id, id));
+    return summary ?? null;
+  }
+
+  async countArchived(): Promise<number> {
+    return this.orm.$count(projects, eq(projects.archived, true));
+  }
+
+  async countContents(id: string): Promise<ProjectContents> {
+    const [moved] = await this.orm
+      .select({ count: countDistinct(plants.id) })
+      .from(entries)
+      .innerJoin(entryPlants, eq(entryPlants.entryId, entries.id))
+      .innerJoin(plants, eq(plants.id, entryPlants.plantId))
+      .where(and(eq(entries.projectId, id), ne(plants.projectId, id)));
+    return {
+      plantCount: await this.orm.$count(plants, eq(plants.projectId, id)),
+      equipmentCount: await this.orm.$count(equipment, eq(equipment.projectId, id)),
+      entryCount: await this.orm.$count(entries, eq(entries.projectId, id)),
+      movedPlantCount: moved?.count ?? 0
+    };
+  }
+
+  private selectSummaries(condition: SQL): Promise<ProjectSummary[]> {
+    const isClimate = eq(entries.type, "climate");
+    const isWatering = and(eq(entries.type, "water"), isWateringKind);
+    return this.orm
+      .select({
+        ...getTableColumns(projects),
+        tempC: this.selectFromLatestEntry<number>(entries.tempC, isClimate),
+        humidityPct: this.selectFromLatestEntry<number>(entries.humidityPct, isClimate),
+        lastWateredAt: this.selectFromLatestEntry<Instant>(entries.at, isWatering)
+      })
+      .from(projects)
+      .where(condition)
+      .orderBy(desc(projects.startDate), projects.name);
+  }
+
+  private selectFromLatestEntry<Value>(
+    column: SQLiteColumn,
+    condition?: SQL
+  ): SQL<Value | null> {
+    return selectScalar(
+      this.orm
+        .select({ column })
+        .from(entries)
+        .where(and(eq(entries.projectId, projects.id), condition))
+        .orderBy(desc(entries.at))
+        .limit(1)
+    );
+  }
+}

@@ -1,0 +1,54 @@
+import { index, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+import type { EntryType, LogEntry, WaterKind } from "@/domain/logEntry";
+
+import { plants, projects } from "./grows";
+
+export const entries = sqliteTable(
+  "entries",
+  {
+    id: text().primaryKey(),
+    projectId: text()
+      .notNull()
+      .references(() => projects.id, { onDelete: "cascade" }),
+    type: text().$type<EntryType>().notNull(),
+    at: text().notNull(),
+    tempC: real(),
+    humidityPct: real(),
+    waterMl: real(),
+    ph: real(),
+    ecMs: real(),
+    waterTempC: real(),
+    runoffMl: real(),
+    runoffPh: real(),
+    runoffEcMs: real(),
+    heightCm: real(),
+    waterKind: text().$type<WaterKind>(),
+    technique: text().$type<LogEntry["technique"]>(),
+    note: text().notNull()
+  },
+  (table) => [
+    index("entries_by_time").on(table.projectId, table.at, table.id),
+    index("entries_by_type").on(table.projectId, table.type, table.at, table.id)
+  ]
+);
+
+/** Repeats the entry's `at` and `type`, so that a plant's timeline is one index range. */
+export const entryPlants = sqliteTable(
+  "entry_plants",
+  {
+    plantId: text()
+      .notNull()
+      .references(() => plants.id, { onDelete: "cascade" }),
+    at: text().notNull(),
+    entryId: text()
+      .notNull()
+      .references(() => entries.id, { onDelete: "cascade" }),
+    type: text().$type<EntryType>().notNull()
+  },
+  (table) => [
+    primaryKey({ columns: [table.plantId, table.at, table.entryId] }),
+    index("entry_plants_by_type").on(table.plantId, table.type, table.at, table.entryId),
+    index("entry_plants_by_entry").on(table.entryId)
+  ]
+);

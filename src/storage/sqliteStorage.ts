@@ -1,0 +1,54 @@
+import type { DatabaseDriver, SqlConnection } from "@/device/database";
+
+import type { DiaryStorage, StorageOperation } from "./diaryStorage";
+import { migrateDatabase } from "./migrate";
+import { createRepositories, type Repositories } from "./repositories";
+import { TaskQueue } from "./taskQueue";
+import { runTransaction } from "./transaction";
+
+interface OpenDatabase {
+  connection: SqlConnection;
+  repositories: Repositories;
+}
+
+/** Reads share the write queue, because a query issued during a transaction would join it. */
+export class SqliteStorage implements DiaryStorage {
+  private readonly queue = new TaskQueue();
+  private database: OpenDatabase | null = null;
+
+  constructor(private readonly driver: DatabaseDriver) {}
+
+  open(): Promise<void> {
+    return this.queue.enqueue(async () => {
+      if (this.database) return;
+      const connection = await this.driver.open();
+      try {
+        await migrateDatabase(connection);
+      } catch (error) {
+        await connection.close();
+        throw error;
+      }
+      this.database = { connection, repositories: createRepositories(connection) };
+    });
+  }
+
+  read<Result>(operation: StorageOperation<Result>): Promise<Result> {
+    return this.runExclusive(({ repositories }) => operation(repositories));
+  }
+
+  write<Result>(operation: StorageOperation<Result>): Promise<Result> {
+    return this.runExclusive(({ connection, repositories }) =>
+      runTransaction(connection, () => operation(repositories))
+    );
+  }
+
+  private runExclusive<Result>(
+    task: (database: OpenDatabase) => Promise<Result>
+  ): Promise<Result> {
+    return this.queue.enqueue(() => {
+      if (!this.database)
+        throw new Error("SqliteStorage was used before open() resolved");
+      return task(this.database);
+    });
+  }
+}
