@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { TouchableRipple } from "react-native-paper";
+
+import { createStylesHook, usePalette } from "@/theme/styles";
+import { FONTS, MIN_TARGET_SIZE, RADIUS } from "@/theme/tokens";
+
+import { Icon, type IconName } from "../Icon";
+import { Text } from "../Text";
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface Props extends Action {
+  variant?: "filled" | "outlined" | "plain";
+  icon?: IconName;
+  destructive?: boolean;
+  disabled?: boolean;
+  /** Takes a share of the free width in a `Row`. */
+  fill?: boolean;
+  accessibilityLabel?: string;
+}
+
+/** Unlike Paper's Button, wraps its label at large text sizes instead of truncating it. */
+export function Button({
+  label,
+  onPress,
+  variant = "filled",
+  icon,
+  destructive,
+  disabled,
+  fill,
+  accessibilityLabel = label
+}: Props): ReactNode {
+  const styles = useStyles();
+  const tone = destructive ? "danger" : "accent";
+  const color = usePalette()[tone];
+  const labelTone = variant === "filled" ? "onAccent" : tone;
+
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        variant === "filled" && { backgroundColor: color },
+        variant === "outlined" && [styles.outlined, { borderColor: color }],
+        fill && styles.fill,
+        disabled && styles.disabled
+      ]}
+    >
+      <>
+        {icon && <Icon name={icon} tone={labelTone} size={18} />}
+        <Text tone={labelTone} centered style={styles.label}>
+          {label}
+        </Text>
+      </>
+    </TouchableRipple>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: "100%",
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderRadius: RADIUS
+  },
+  outlined: { borderWidth: 1, backgroundColor: palette.card },
+  fill: { flexGrow: 1 },
+  disabled: { opacity: 0.5 },
+  label: { flexShrink: 1, fontFamily: FONTS.heavy }
+}));

@@ -1,0 +1,97 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { use, useRef, type ReactNode } from "react";
+import { useFormState, type FieldValues } from "react-hook-form";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+
+import { createStylesHook } from "@/theme/styles";
+import { CONTENT_COLUMN, SCREEN_PADDING } from "@/theme/tokens";
+
+import { IconButton } from "../controls/IconButton";
+import { useFeedback, type Deletion } from "../feedback/useFeedback";
+import { Screen } from "../layout/Screen";
+import { ScrollBody } from "../layout/ScrollBody";
+import { Stack } from "../layout/Stack";
+import { DISCARD_CONFIRMATION, SaveButton, type SaveProps } from "./SaveButton";
+
+interface Props<Input extends FieldValues, Output, Result> extends SaveProps<
+  Input,
+  Output,
+  Result
+> {
+  overline?: string;
+  title: string;
+  /** Adds a delete button to the header. */
+  deletion?: Deletion;
+  children: ReactNode;
+}
+
+/** A screen that goes back after saving, unless `onSaved` navigates, and asks before discarding. */
+export function FormScreen<Input extends FieldValues, Output, Result>({
+  overline,
+  title,
+  deletion,
+  onSaved,
+  children,
+  ...saveProps
+}: Props<Input, Output, Result>): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const { requestConfirmation, confirmDeletion } = useFeedback();
+  const { isDirty } = useFormState({ control: saveProps.form.control });
+  const isFinishedRef = useRef(false);
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (isFinishedRef.current || (await requestConfirmation(DISCARD_CONFIRMATION))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  function leaveScreen(navigate: () => void = navigation.goBack): void {
+    isFinishedRef.current = true;
+    navigate();
+  }
+
+  return (
+    <Screen
+      overline={overline}
+      title={title}
+      actions={
+        deletion && (
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete"
+            onPress={() =>
+              confirmDeletion({
+                ...deletion,
+                onDeleted: () => leaveScreen(deletion.onDeleted)
+              })
+            }
+          />
+        )
+      }
+    >
+      <ScrollBody>{children}</ScrollBody>
+      <KeyboardStickyView offset={{ opened: tabBarHeight }}>
+        <Stack gap={8} style={styles.footer}>
+          <SaveButton
+            {...saveProps}
+            onSaved={(result, values) =>
+              leaveScreen(onSaved && (() => onSaved(result, values)))
+            }
+          />
+        </Stack>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  footer: {
+    ...CONTENT_COLUMN,
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 12,
+    backgroundColor: palette.screen
+  }
+}));

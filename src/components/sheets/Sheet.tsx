@@ -1,0 +1,146 @@
+import { useEffect, useEffectEvent, type ReactNode } from "react";
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View
+} from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Portal } from "react-native-paper";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createStylesHook } from "@/theme/styles";
+import { CONTENT_COLUMN, SCREEN_PADDING } from "@/theme/tokens";
+
+import { IconButton } from "../controls/IconButton";
+import { Row, Stack } from "../layout/Stack";
+import { Text } from "../Text";
+
+const ENTER_OFFSET = 64;
+const DISMISS_DISTANCE = 80;
+const SETTLE_ANIMATION = { duration: 140 };
+
+export interface SheetProps {
+  title: string;
+  /** Stays visible above the keyboard while `children` scroll. */
+  footer?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while mounted. It renders in-tree: a native Modal would cover the lock. */
+export function Sheet(props: SheetProps): ReactNode {
+  return (
+    <Portal>
+      <SheetPanel {...props} />
+    </Portal>
+  );
+}
+
+function SheetPanel({ title, footer, onClose, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTER_OFFSET);
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }]
+  }));
+
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(10)
+    .onChange(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      offset.set(withTiming(0, SETTLE_ANIMATION));
+      if (translationY > DISMISS_DISTANCE) onClose();
+    });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    offset.set(withTiming(0, SETTLE_ANIMATION));
+  }, [offset]);
+
+  useBackButton(onClose);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[styles.container, { paddingTop: insets.top + 16 }]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+      <Animated.View
+        style={[styles.panel, { paddingBottom: insets.bottom }, animatedStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View style={styles.header}>
+            <View style={styles.handle} />
+            <Row>
+              <Text
+                role="heading"
+                variant="section"
+                numberOfLines={1}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </Row>
+          </View>
+        </GestureDetector>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <Stack style={styles.section}>{children}</Stack>
+        </ScrollView>
+        {footer ? (
+          <Stack gap={8} style={styles.section}>
+            {footer}
+          </Stack>
+        ) : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Subscribes once per mount, so the most recently opened sheet handles the press. */
+function useBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+}
+
+const useStyles = createStylesHook((palette) => ({
+  container: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
+  panel: {
+    ...CONTENT_COLUMN,
+    flexShrink: 1,
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    backgroundColor: palette.card
+  },
+  header: { paddingLeft: SCREEN_PADDING, paddingRight: 8 },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: 8,
+    borderRadius: 2,
+    backgroundColor: palette.outline
+  },
+  title: { flex: 1 },
+  section: { paddingHorizontal: SCREEN_PADDING, paddingTop: 2, paddingBottom: 14 }
+}));
