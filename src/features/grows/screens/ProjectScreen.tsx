@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { toOptions } from "@/components/controls/options";
+import { PillBar } from "@/components/controls/PillBar";
+import { QueryScreen } from "@/components/feedback/QueryView";
+import { Screen } from "@/components/layout/Screen";
+import { describeEnvironment } from "@/domain/project";
+import { LogButton } from "@/features/journal/components/LogButton";
+import { ProjectTimeline } from "@/features/journal/components/ProjectTimeline";
+import { PlantsSection } from "@/features/plants/components/PlantsSection";
+import type { ProjectSection, RouteProps } from "@/routes";
+import { useToday } from "@/state/hooks";
+
+import { ConditionTiles } from "../components/ConditionTiles";
+import { ProjectMenu } from "../components/ProjectMenu";
+import { SetupSection } from "../components/SetupSection";
+import { useGetProjectQuery } from "../queries";
+
+const SECTIONS: Record<ProjectSection, string> = {
+  plants: "Plants",
+  timeline: "Timeline",
+  setup: "Setup"
+};
+
+/** Below this height, measured in units of the text size, the tiles would crowd out the list. */
+const MIN_HEIGHT_FOR_TILES = 600;
+const MIN_WIDTH_FOR_VPD_TILE = 360;
+
+export function ProjectScreen({ navigation, route }: RouteProps<"Project">): ReactNode {
+  const { projectId, section = "plants" } = route.params;
+  const today = useToday();
+  const { width, height, fontScale } = useWindowDimensions();
+  const query = useGetProjectQuery(projectId);
+
+  return (
+    <QueryScreen title="Grow" query={query}>
+      {(project) => (
+        <Screen
+          overline={describeEnvironment(project, today)}
+          title={project.name}
+          actions={<ProjectMenu project={project} />}
+          toolbar={
+            <>
+              {height / fontScale >= MIN_HEIGHT_FOR_TILES && (
+                <ConditionTiles
+                  project={project}
+                  showsVpd={width >= MIN_WIDTH_FOR_VPD_TILE}
+                />
+              )}
+              <PillBar
+                label="Sections"
+                options={toOptions(SECTIONS)}
+                value={section}
+                onChange={(value) => navigation.setParams({ section: value })}
+              />
+            </>
+          }
+        >
+          {section === "plants" && <PlantsSection project={project} />}
+          {section === "timeline" && <ProjectTimeline project={project} />}
+          {section === "setup" && <SetupSection projectId={projectId} />}
+          <LogButton projectId={projectId} />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

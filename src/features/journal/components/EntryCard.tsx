@@ -1,0 +1,38 @@
+import { memo, type ReactNode } from "react";
+
+import { Card } from "@/components/layout/Card";
+import { IconTile } from "@/components/layout/ListRow";
+import { Caption, Text } from "@/components/Text";
+import { formatTime } from "@/domain/dateText";
+import {
+  describeEntryValues,
+  describePlantNames,
+  getEntryTitle
+} from "@/domain/entryText";
+import type { EntrySummary } from "@/domain/logEntry";
+import { useStackNavigation } from "@/routes";
+import { useUnits } from "@/state/hooks";
+
+import { ENTRY_ICONS } from "./entryIcons";
+
+export const EntryCard = memo(function EntryCard({
+  entry
+}: {
+  entry: EntrySummary;
+}): ReactNode {
+  const navigation = useStackNavigation();
+  const values = describeEntryValues(entry, useUnits());
+
+  return (
+    <Card
+      leading={<IconTile icon={ENTRY_ICONS[entry.type]} />}
+      title={getEntryTitle(entry)}
+      subtitle={describePlantNames(entry.plantNames)}
+      trailing={<Caption>{formatTime(entry.at)}</Caption>}
+      onPress={() => navigation.navigate("Entry", { entryId: entry.id })}
+    >
+      {values !== "" && <Text variant="label">{values}</Text>}
+      {entry.note !== "" && <Text numberOfLines={4}>{entry.note}</Text>}
+    </Card>
+  );
+});

@@ -1,0 +1,69 @@
+import type { LatestEntries } from "@/domain/entryPrefill";
+import { UserFacingError } from "@/domain/errors";
+import type { EntryDraft, EntrySummary } from "@/domain/logEntry";
+import type { PlantSummary } from "@/domain/plant";
+import type { Project } from "@/domain/project";
+import { api, type Tag } from "@/state/api";
+import {
+  definePagedRead,
+  defineRead,
+  defineSnapshot,
+  defineWrite
+} from "@/state/endpoints";
+import type { EntryFilter } from "@/storage/repositories/entries";
+import type { Cursor } from "@/storage/repositories/paging";
+
+const ENTRY_SUMMARY_TAGS: Tag[] = ["Entry", "Plant"];
+
+export interface QuickLogContext {
+  project: Project;
+  plants: PlantSummary[];
+  latestEntries: LatestEntries;
+}
+
+export const {
+  useListEntriesInfiniteQuery,
+  useGetEntryQuery,
+  useGetQuickLogContextQuery,
+  useSaveEntryMutation,
+  useDeleteEntryMutation
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    listEntries: build.infiniteQuery<EntrySummary[], EntryFilter, Cursor | null>(
+      definePagedRead(ENTRY_SUMMARY_TAGS, ({ entries }, filter: EntryFilter, cursor) =>
+        entries.listPage(filter, cursor)
+      )
+    ),
+    getEntry: build.query(
+      defineRead(ENTRY_SUMMARY_TAGS, ({ entries }, id: string) => entries.findSummary(id))
+    ),
+    getQuickLogContext: build.query(
+      defineSnapshot(
+        async (
+          { projects, plants, entries },
+          { projectId }: { projectId: string }
+        ): Promise<QuickLogContext> => ({
+          project: await projects.get(projectId),
+          plants: await plants.list({ projectId }),
+          latestEntries: {
+            climate: await entries.findLatest({ projectId, type: "climate" }),
+            water: await entries.findLatest({ projectId, type: "water" }),
+            training: await entries.findLatest({ projectId, type: "training" })
+          }
+        })
+      )
+    ),
+    saveEntry: build.mutation(
+      defineWrite(["Entry"], async ({ entries }, draft: EntryDraft, { clock }) => {
+        const now = clock.getNow().toISOString();
+        const at = draft.at ?? now;
+        if (at > now)
+          throw new UserFacingError("That time is still to come. Pick an earlier one.");
+        await entries.save({ ...draft, at });
+      })
+    ),
+    deleteEntry: build.mutation(
+      defineWrite(["Entry"], ({ entries }, id: string) => entries.delete(id))
+    )
+  })
+});

@@ -1,0 +1,11 @@
+import type { Stage } from "@/domain/plant";
+import type { Tone } from "@/theme/palette";
+
+export const STAGE_TONES: Record<Stage, Tone> = {
+  seedling: "good",
+  veg: "good",
+  flower: "caution",
+  drying: "info",
+  done: "quiet",
+  dead: "quiet"
+};

@@ -1,0 +1,69 @@
+import { toLocalDate } from "@/domain/calendar";
+import type { Plant, StageChange } from "@/domain/plant";
+import { changeStage, replaceStageHistory } from "@/domain/stageHistory";
+import { ALL_TAGS, api, type Tag } from "@/state/api";
+import { defineRead, defineWrite } from "@/state/endpoints";
+import type { PlantFilter } from "@/storage/repositories/plants";
+
+const PLANT_SUMMARY_TAGS: Tag[] = ["Plant", "Project", "Strain", "Entry"];
+
+export const {
+  useListPlantsQuery,
+  useGetPlantQuery,
+  useSavePlantsMutation,
+  useChangeStagesMutation,
+  useReplaceStageHistoryMutation,
+  useMovePlantMutation,
+  useDeletePlantMutation
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    listPlants: build.query(
+      defineRead(PLANT_SUMMARY_TAGS, ({ plants }, filter: PlantFilter) =>
+        plants.list(filter)
+      )
+    ),
+    getPlant: build.query(
+      defineRead(PLANT_SUMMARY_TAGS, ({ plants }, id: string) => plants.findSummary(id))
+    ),
+    savePlants: build.mutation(
+      defineWrite(
+        ["Plant"],
+        ({ plants }, { plant, count }: { plant: Plant; count: number }, { random }) =>
+          count === 1
+            ? plants.save(plant)
+            : plants.saveNumberedCopies(plant, count, random.createId)
+      )
+    ),
+    changeStages: build.mutation(
+      defineWrite(
+        ["Plant"],
+        async (
+          { plants },
+          { plantIds, ...change }: StageChange & { plantIds: string[] },
+          { clock }
+        ) => {
+          const today = toLocalDate(clock.getNow());
+          for (const plant of await plants.list({ ids: plantIds }))
+            await plants.save(changeStage(plant, change, today));
+        }
+      )
+    ),
+    replaceStageHistory: build.mutation(
+      defineWrite(
+        ["Plant"],
+        async ({ plants }, { id, stageChanges }: Pick<Plant, "id" | "stageChanges">) =>
+          plants.save(replaceStageHistory(await plants.get(id), stageChanges))
+      )
+    ),
+    movePlant: build.mutation(
+      defineWrite(
+        ["Plant"],
+        ({ plants }, { id, projectId }: Pick<Plant, "id" | "projectId">) =>
+          plants.update(id, { projectId })
+      )
+    ),
+    deletePlant: build.mutation(
+      defineWrite(ALL_TAGS, ({ plants }, id: string) => plants.delete(id))
+    )
+  })
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from "react";
+
+import { toOptions } from "@/components/controls/options";
+import { Card } from "@/components/layout/Card";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import {
+  EC_SCALES,
+  TEMPERATURE_UNITS,
+  THEME_MODES,
+  VOLUME_UNITS
+} from "@/domain/settings";
+
+import { SettingChoice } from "../components/SettingChoice";
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <Screen overline="Your way" title="Settings">
+      <ScrollBody>
+        <Card title="Units">
+          <SettingChoice
+            setting="temperatureUnit"
+            label="Temperature"
+            options={toOptions(TEMPERATURE_UNITS)}
+          />
+          <SettingChoice
+            setting="volumeUnit"
+            label="Volume"
+            hint="With gallons, heights are in inches and airflow is in CFM."
+            options={toOptions(VOLUME_UNITS)}
+          />
+          <SettingChoice
+            setting="ecScale"
+            label="Feed strength"
+            hint="Your meter's manual names its ppm scale."
+            options={toOptions(EC_SCALES)}
+          />
+        </Card>
+        <Card title="Appearance">
+          <SettingChoice
+            setting="themeMode"
+            label="Theme"
+            options={toOptions(THEME_MODES)}
+          />
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ComponentType } from "react";
+
+import { GeneticsScreen } from "@/features/genetics/screens/GeneticsScreen";
+import { ArchivedProjectsScreen } from "@/features/grows/screens/ArchivedProjectsScreen";
+import { EquipmentFormScreen } from "@/features/grows/screens/EquipmentFormScreen";
+import { ProjectFormScreen } from "@/features/grows/screens/ProjectFormScreen";
+import { ProjectListScreen } from "@/features/grows/screens/ProjectListScreen";
+import { ProjectScreen } from "@/features/grows/screens/ProjectScreen";
+import { HarvestScreen } from "@/features/harvest/screens/HarvestScreen";
+import { EntryScreen } from "@/features/journal/screens/EntryScreen";
+import { LabScreen } from "@/features/lab/screens/LabScreen";
+import { PlantFormScreen } from "@/features/plants/screens/PlantFormScreen";
+import { PlantScreen } from "@/features/plants/screens/PlantScreen";
+import { MoreScreen } from "@/features/settings/screens/MoreScreen";
+import { SettingsScreen } from "@/features/settings/screens/SettingsScreen";
+import type { RouteName, RouteProps } from "@/routes";
+
+/** With inline requires, a screen's module is evaluated when its getter is first called. */
+export const SCREEN_GETTERS: {
+  [Name in RouteName]: () => ComponentType<RouteProps<Name>>;
+} = {
+  ProjectList: () => ProjectListScreen,
+  ArchivedProjects: () => ArchivedProjectsScreen,
+  Project: () => ProjectScreen,
+  ProjectForm: () => ProjectFormScreen,
+  EquipmentForm: () => EquipmentFormScreen,
+  Plant: () => PlantScreen,
+  PlantForm: () => PlantFormScreen,
+  Entry: () => EntryScreen,
+  LabHome: () => LabScreen,
+  GeneticsHome: () => GeneticsScreen,
+  HarvestHome: () => HarvestScreen,
+  MoreHome: () => MoreScreen,
+  Settings: () => SettingsScreen
+};
