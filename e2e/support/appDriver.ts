@@ -1,0 +1,88 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+const CONTROL_ROLES = ["button", "tab", "radio", "checkbox", "switch"] as const;
+
+/** Operates the app through roles, names and visible text. */
+export class AppDriver {
+  constructor(readonly page: Page) {}
+
+  /** Sets the clock to `localTime` and starts the app. */
+  async launch(localTime = "2027-01-07T12:00"): Promise<void> {
+    await this.page.addInitScript((time) => {
+      localStorage.clockOffsetMs ??= new Date(time).getTime() - Date.now();
+    }, localTime);
+    await this.page.goto("/");
+    await expect(this.getControl("More")).toBeVisible();
+  }
+
+  async launchDemo(): Promise<void> {
+    await this.launch();
+    await this.page.evaluate(() => window.cloche.loadDemoDiary());
+    await this.page.reload();
+  }
+
+  async moveClock(localTime: string): Promise<void> {
+    await this.page.evaluate((time) => window.cloche.moveClock(time), localTime);
+  }
+
+  /** Returns the last match, which belongs to the topmost sheet or dialog. */
+  getControl(name: string | RegExp): Locator {
+    return CONTROL_ROLES.map((role) =>
+      this.page.getByRole("main").getByRole(role, { name, exact: true })
+    )
+      .reduce((union, locator) => union.or(locator))
+      .last();
+  }
+
+  getField(name: string): Locator {
+    return this.page.getByRole("textbox", { name, exact: true }).last();
+  }
+
+  /** Excludes the screens of inactive tabs and those under the top of a stack. */
+  getText(text: string | RegExp): Locator {
+    return this.page
+      .getByRole("main")
+      .getByText(text)
+      .and(this.page.locator(':not([aria-hidden="true"] *)'))
+      .filter({ visible: true });
+  }
+
+  async tap(...names: (string | RegExp)[]): Promise<void> {
+    for (const name of names) await this.getControl(name).click();
+  }
+
+  async fill(values: Record<string, string>): Promise<void> {
+    for (const [name, text] of Object.entries(values))
+      await this.getField(name).fill(text);
+  }
+
+  /** Presses the topmost submit button and waits until its form has closed. */
+  async save(name = "Save"): Promise<void> {
+    const button = await this.getControl(name).elementHandle();
+    await button?.click();
+    await button?.waitForElementState("hidden");
+  }
+
+  /** `date` must be within one month of the month that the calendar opens on. */
+  async pickDate(label: string, date: string): Promise<void> {
+    const [year, month = 1, day] = date.split("-").map(Number);
+    await this.tap(new RegExp(`^${label}:`));
+    await this.page
+      .getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`)
+      .dispatchEvent("click");
+  }
+
+  async expectText(...texts: (string | RegExp)[]): Promise<void> {
+    for (const text of texts) await expect(this.getText(text).first()).toBeVisible();
+  }
+
+  async expectNoText(text: string | RegExp): Promise<void> {
+    await expect(this.getText(text)).toHaveCount(0);
+  }
+
+  async expectTile(label: string, value: string): Promise<void> {
+    await expect(
+      this.page.getByRole("group", { name: `${label}: ${value}`, exact: true }).first()
+    ).toBeVisible();
+  }
+}

@@ -1,0 +1,13 @@
+/* global jest */
+require("react-native-gesture-handler/jestSetup");
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest")
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default
+);
+// FlashList renders only after native layout; FlatList takes the same props.
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
