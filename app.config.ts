@@ -4,6 +4,24 @@ const LIGHT_BACKGROUND = "#F1F7F2";
 const DARK_BACKGROUND = "#0E141B";
 const BRAND_COLOR = "#166534";
 
+/** A development build needs the network to reach Metro. Never set this for a release. */
+const isDevelopmentBuild = process.env.CLOCHE_DEVELOPMENT_BUILD === "1";
+
+const BLOCKED_PERMISSIONS = [
+  ...(isDevelopmentBuild ? [] : ["android.permission.INTERNET"]),
+  "android.permission.ACCESS_FINE_LOCATION",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.READ_MEDIA_IMAGES",
+  "android.permission.RECORD_AUDIO",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "com.google.android.c2dm.permission.RECEIVE",
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE"
+];
+
+const cameraPermission = "Cloche uses the camera for diary photos and jar labels.";
+const faceIDPermission = "Cloche uses Face ID to unlock your diary.";
+
 const config: ExpoConfig = {
   name: "Cloche",
   slug: "cloche",
@@ -15,6 +33,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: "app.cloche.diary", supportsTablet: true },
   android: {
     package: "app.cloche.diary",
+    allowBackup: false,
+    blockedPermissions: BLOCKED_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: "./assets/icon-foreground.png",
       monochromeImage: "./assets/icon-foreground.png",
@@ -22,6 +42,20 @@ const config: ExpoConfig = {
     }
   },
   plugins: [
+    "./plugins/withoutSystemBackup",
+    // Below API 29 the picker's camera requires the storage permission.
+    ["expo-build-properties", { android: { minSdkVersion: 29 } }],
+    ["expo-dev-client", { addGeneratedScheme: isDevelopmentBuild }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission,
+        photosPermission: "Cloche copies the photos you pick into its private vault.",
+        microphonePermission: false
+      }
+    ],
+    ["expo-local-authentication", { faceIDPermission }],
+    ["expo-secure-store", { faceIDPermission, configureAndroidBackup: false }],
     [
       "expo-splash-screen",
       {
@@ -34,6 +68,9 @@ const config: ExpoConfig = {
     [
       "expo-location",
       {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
         locationWhenInUsePermission:
           "Cloche reads your latitude once to work out daylight hours."
       }

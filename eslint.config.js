@@ -17,6 +17,16 @@ const LAYERS = [
   "domain"
 ].map((layer) => `./src/${layer}`);
 
+const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
+const NETWORK_METHODS = [
+  "sendBeacon",
+  "openURL",
+  "upload",
+  "createUploadTask",
+  "downloadFileAsync",
+  "createDownloadTask"
+];
+
 const importZones = [
   ...LAYERS.slice(1).map((target, index) => ({
     target,
@@ -69,7 +79,28 @@ module.exports = defineConfig(
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones: importZones }],
       // Errors can contain diary content, and system logs are readable outside the app.
-      "no-console": "error"
+      "no-console": "error",
+      "no-restricted-globals": ["error", ...NETWORK_GLOBALS],
+      "no-restricted-properties": [
+        "error",
+        ...[...NETWORK_GLOBALS, ...NETWORK_METHODS].map((property) => ({ property }))
+      ],
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            {
+              group: [
+                "expo/fetch",
+                "expo-updates",
+                "expo-media-library",
+                "expo-file-system/legacy"
+              ]
+            },
+            { regex: "^expo-", importNamePattern: "PushToken|Download|Upload" }
+          ]
+        }
+      ]
     }
   },
   {
