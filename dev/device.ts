@@ -1,22 +1,32 @@
 import type { Device } from "@/device";
 import { createDatabaseDriver } from "@/device/expo/database";
+import { imageEncoder } from "@/device/expo/imageEncoder";
+import { imagePicker } from "@/device/expo/imagePicker";
 import { locator } from "@/device/expo/location";
 import { random } from "@/device/expo/system";
 
-import { AdjustableClock } from "./standIns/clock";
-import { ManualLifecycle } from "./standIns/lifecycle";
+import { createStandIns, type StandIns } from "./standIns";
+import { browserCache } from "./standIns/cache";
+import { createBrowserFileStore } from "./standIns/files";
 
-export interface DevDevice extends Device {
-  clock: AdjustableClock;
-  lifecycle: ManualLifecycle;
-}
+export type DevDevice = Device & StandIns;
 
 /** Combines the real adapters that work in a browser with stand-ins for the others. */
 export function createDevDevice(): DevDevice {
+  const standIns = createStandIns(localStorage);
   return {
-    clock: new AdjustableClock(localStorage),
+    ...standIns,
+    cache: browserCache,
     database: createDatabaseDriver(),
-    lifecycle: new ManualLifecycle(),
+    files: createBrowserFileStore(),
+    imageEncoder,
+    imagePicker: {
+      ...imagePicker,
+      pickImages: async (source) =>
+        source === "camera" && standIns.toggles.isOn("cameraDenied")
+          ? "denied"
+          : imagePicker.pickImages(source)
+    },
     locator,
     random
   };

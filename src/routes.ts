@@ -6,10 +6,12 @@ import type {
 
 import type { Equipment } from "@/domain/equipment";
 import type { Plant } from "@/domain/plant";
+import type { Problem } from "@/domain/problem";
 import type { Project } from "@/domain/project";
 import type { TabName } from "@/domain/settings";
+import type { PhotoFilter } from "@/storage/repositories/photos";
 
-export type ProjectSection = "plants" | "timeline" | "setup";
+export type ProjectSection = "plants" | "timeline" | "problems" | "setup";
 
 /**
  * Every tab's stack holds every route, so any record opens in the current tab.
@@ -24,11 +26,16 @@ export type StackParams = {
   Plant: { plantId: string };
   PlantForm: { projectId: string; plant?: Plant };
   Entry: { entryId: string };
+  Problem: { problemId: string };
+  ProblemForm: { projectId: string; plantId?: string; problem?: Problem };
+  Vault: Pick<PhotoFilter, "projectId" | "plantId">;
+  PhotoViewer: { filter: PhotoFilter; photoId: string };
   LabHome: undefined;
   GeneticsHome: undefined;
   HarvestHome: undefined;
   MoreHome: undefined;
   Settings: undefined;
+  Privacy: undefined;
 };
 
 export type RouteName = keyof StackParams;

@@ -4,15 +4,23 @@ import { createServices } from "@/services";
 import { createDemoContext } from "./context";
 import { addDemoGrows } from "./grows";
 import { addDemoJournal } from "./journal";
+import { addDemoPhotos } from "./photos";
 import { addDemoStrains } from "./strains";
 
 export async function loadDemoDiary(device: Device): Promise<void> {
-  const { storage } = createServices(device);
+  const services = createServices(device);
+  const { storage } = services;
   const context = createDemoContext(device);
   await storage.open();
+
+  const strains = await storage.write((repositories) =>
+    addDemoStrains(repositories, context)
+  );
+  const grows = await storage.write((repositories) =>
+    addDemoGrows(repositories, context, strains)
+  );
   await storage.write(async (repositories) => {
-    const strains = await addDemoStrains(repositories, context);
-    const grows = await addDemoGrows(repositories, context, strains);
     await addDemoJournal(repositories, context, grows);
   });
+  await addDemoPhotos(services, context, grows);
 }

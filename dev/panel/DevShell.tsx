@@ -1,6 +1,7 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import type { DevControls } from "../controls";
+import { AuthenticationPrompt } from "./AuthenticationPrompt";
 import { DevPanel } from "./DevPanel";
 import "./styles.css";
 
@@ -38,7 +39,10 @@ export function DevShell({
   }
   return (
     <div className="shell">
-      <main className="phone">{children}</main>
+      <main className="phone">
+        {children}
+        <AuthenticationPrompt authenticator={controls.device.authenticator} />
+      </main>
       <aside className={isPanelOpen ? "panel open" : "panel"} aria-label="Dev panel">
         <DevPanel controls={controls} />
       </aside>

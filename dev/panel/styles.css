@@ -53,6 +53,33 @@
   display: none;
 }
 
+.panel label {
+  width: 100%;
+}
+.system-scrim {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  align-items: end;
+  background: #0006;
+}
+.system-dialog {
+  display: grid;
+  gap: 8px;
+  margin: 12px;
+  padding: 20px;
+  border-radius: 20px;
+  font:
+    15px system-ui,
+    sans-serif;
+  text-align: center;
+  background: #fff;
+}
+.system-dialog :is(button, input) {
+  min-height: 44px;
+  font: inherit;
+}
+
 @media (max-width: 899px) {
   .phone {
     width: 100%;

@@ -12,6 +12,10 @@ export class AdjustableClock implements Clock {
     return new Date(Date.now() + Number(this.store.getItem(OFFSET_KEY)));
   }
 
+  getMonotonicMs(): number {
+    return performance.now();
+  }
+
   setTime(time: Date): void {
     this.store.setItem(OFFSET_KEY, String(time.getTime() - Date.now()));
   }

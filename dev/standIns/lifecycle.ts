@@ -1,6 +1,5 @@
 import type { AppActivity, Lifecycle } from "@/device/system";
-
-import { Emitter } from "./emitter";
+import { Emitter } from "@/services/emitter";
 
 /** Reports only the activity changes passed to `emit`. */
 export class ManualLifecycle extends Emitter<AppActivity> implements Lifecycle {

@@ -1,12 +1,22 @@
 import type { DatabaseDriver } from "./database";
+import type { FileCache, FileStore } from "./files";
+import type { ImageEncoder, ImagePicker } from "./images";
 import type { Locator } from "./location";
+import type { Authenticator, ScreenPrivacy, SecretStore } from "./security";
 import type { Clock, Lifecycle, Random } from "./system";
 
 /** Every phone capability that the app uses. The entry point passes one to `<App>`. */
 export interface Device {
+  authenticator: Authenticator;
+  cache: FileCache;
   clock: Clock;
   database: DatabaseDriver;
+  files: FileStore;
+  imageEncoder: ImageEncoder;
+  imagePicker: ImagePicker;
   lifecycle: Lifecycle;
   locator: Locator;
   random: Random;
+  screenPrivacy: ScreenPrivacy;
+  secrets: SecretStore;
 }

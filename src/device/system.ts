@@ -1,5 +1,7 @@
 export interface Clock {
   getNow(): Date;
+  /** Unaffected by changes to the system time. */
+  getMonotonicMs(): number;
 }
 
 export type AppActivity = "active" | "inactive" | "background";

@@ -29,3 +29,12 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
 export function listKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
   return Object.keys(record) as Key[];
 }
+
+export function splitIntoChunks<Item>(
+  items: readonly Item[],
+  chunkSize: number
+): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize)
+  );
+}

@@ -72,6 +72,7 @@ export interface LogEntry extends Record<EntryMeasurement, number | null> {
   waterKind: WaterKind | null;
   technique: keyof typeof TECHNIQUES | null;
   note: string;
+  photoIds: string[];
 }
 
 export interface EntrySummary extends LogEntry {
@@ -108,7 +109,8 @@ export function createEntryDraft(id: string, projectId: string): EntryDraft {
     at: null,
     waterKind: null,
     technique: null,
-    note: ""
+    note: "",
+    photoIds: []
   };
 }
 
@@ -132,6 +134,7 @@ export function hasContent(draft: EntryDraft): boolean {
     MEASUREMENTS_BY_TYPE[draft.type].some((field) => draft[field] !== null) ||
     draft.waterKind !== null ||
     draft.technique !== null ||
-    draft.note !== ""
+    draft.note !== "" ||
+    draft.photoIds.length > 0
   );
 }

@@ -38,6 +38,8 @@ export interface Plant extends StageFields {
 export interface PlantSummary extends Plant {
   strain: Strain | null;
   projectName: string;
+  latestPhotoId: string | null;
+  openProblemCount: number;
   lastWateredAt: Instant | null;
 }
 

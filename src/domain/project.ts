@@ -26,6 +26,7 @@ export interface Project {
 /** A project with the values of its latest climate entry and its latest watering. */
 export interface ProjectSummary extends Project, ClimateReading {
   lastWateredAt: Instant | null;
+  openProblemCount: number;
 }
 
 export function createProject(id: string, startDate: LocalDate): Project {

@@ -1,3 +1,5 @@
+import { DEFAULT_LOCK_SETTINGS, type LockSettings } from "./lock";
+
 export const TEMPERATURE_UNITS = { celsius: "°C", fahrenheit: "°F" };
 export const VOLUME_UNITS = { litres: "Litres", gallons: "US gallons" };
 export const EC_SCALES = { ms: "EC (mS/cm)", ppm500: "ppm 500", ppm700: "ppm 700" };
@@ -11,12 +13,13 @@ export interface UnitSettings {
   ecScale: keyof typeof EC_SCALES;
 }
 
-export interface Settings extends UnitSettings {
+export interface Settings extends UnitSettings, LockSettings {
   themeMode: keyof typeof THEME_MODES;
   lastTab: TabName;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
+  ...DEFAULT_LOCK_SETTINGS,
   temperatureUnit: "celsius",
   volumeUnit: "litres",
   ecScale: "ms",

@@ -16,7 +16,6 @@ export interface Milestone {
 }
 
 export type TimelineRow =
-  | { rowType: "day"; id: string; date: LocalDate }
   | { rowType: "entry"; id: string; date: LocalDate; entry: EntrySummary }
   | ({ rowType: "milestone" } & Milestone);
 
@@ -55,7 +54,7 @@ export function listMilestones(
 }
 
 /**
- * Merges `entries` (newest first) and `milestones` under day headings. While
+ * Merges `entries` and `milestones`, newest first. While
  * `hasMoreEntries`, milestones from the oldest loaded day back are held for a later page.
  */
 export function buildTimeline(
@@ -74,10 +73,7 @@ export function buildTimeline(
     .filter(({ date }) => !cutoffDate || date > cutoffDate)
     .map((milestone): TimelineRow => ({ rowType: "milestone", ...milestone }));
 
-  return [...groupBy([...entryRows, ...milestoneRows], ({ date }) => date)]
-    .sort(([leftDate], [rightDate]) => compareText(rightDate, leftDate))
-    .flatMap(([date, rows]): TimelineRow[] => [
-      { rowType: "day", id: date, date },
-      ...rows
-    ]);
+  return [...entryRows, ...milestoneRows].sort((left, right) =>
+    compareText(right.date, left.date)
+  );
 }

@@ -3,6 +3,8 @@ import { useEffect, type ReactNode } from "react";
 import { CrashBoundary } from "@/components/feedback/CrashBoundary";
 import { FeedbackProvider } from "@/components/feedback/FeedbackProvider";
 import { RecoveryScreen } from "@/features/backup/screens/RecoveryScreen";
+import { LockGate } from "@/features/lock/components/LockGate";
+import { UnprotectedNotice } from "@/features/lock/components/UnprotectedNotice";
 import { useAppSelector, useDevice } from "@/state/hooks";
 import { useAppFonts } from "@/theme/useAppFonts";
 
@@ -20,10 +22,13 @@ export function Root(): ReactNode {
 
   if (!isLoaded) return null;
   return (
-    <CrashBoundary>
-      <FeedbackProvider>
-        {status === "ready" ? <AppNavigator /> : <RecoveryScreen failure={status} />}
-      </FeedbackProvider>
-    </CrashBoundary>
+    <LockGate>
+      <CrashBoundary>
+        <FeedbackProvider>
+          <UnprotectedNotice />
+          {status === "ready" ? <AppNavigator /> : <RecoveryScreen failure={status} />}
+        </FeedbackProvider>
+      </CrashBoundary>
+    </LockGate>
   );
 }

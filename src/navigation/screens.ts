@@ -11,8 +11,13 @@ import { EntryScreen } from "@/features/journal/screens/EntryScreen";
 import { LabScreen } from "@/features/lab/screens/LabScreen";
 import { PlantFormScreen } from "@/features/plants/screens/PlantFormScreen";
 import { PlantScreen } from "@/features/plants/screens/PlantScreen";
+import { ProblemFormScreen } from "@/features/problems/screens/ProblemFormScreen";
+import { ProblemScreen } from "@/features/problems/screens/ProblemScreen";
 import { MoreScreen } from "@/features/settings/screens/MoreScreen";
+import { PrivacyScreen } from "@/features/settings/screens/PrivacyScreen";
 import { SettingsScreen } from "@/features/settings/screens/SettingsScreen";
+import { PhotoViewerScreen } from "@/features/vault/screens/PhotoViewerScreen";
+import { VaultScreen } from "@/features/vault/screens/VaultScreen";
 import type { RouteName, RouteProps } from "@/routes";
 
 /** With inline requires, a screen's module is evaluated when its getter is first called. */
@@ -27,9 +32,14 @@ export const SCREEN_GETTERS: {
   Plant: () => PlantScreen,
   PlantForm: () => PlantFormScreen,
   Entry: () => EntryScreen,
+  Problem: () => ProblemScreen,
+  ProblemForm: () => ProblemFormScreen,
+  Vault: () => VaultScreen,
+  PhotoViewer: () => PhotoViewerScreen,
   LabHome: () => LabScreen,
   GeneticsHome: () => GeneticsScreen,
   HarvestHome: () => HarvestScreen,
   MoreHome: () => MoreScreen,
-  Settings: () => SettingsScreen
+  Settings: () => SettingsScreen,
+  Privacy: () => PrivacyScreen
 };

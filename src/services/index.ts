@@ -2,12 +2,23 @@ import type { Device } from "@/device";
 import type { DiaryStorage } from "@/storage/diaryStorage";
 import { SqliteStorage } from "@/storage/sqliteStorage";
 
+import { AppLock } from "./lock/appLock";
+import { Vault } from "./vault/vault";
+
 /** The dependencies that endpoints and thunks receive. */
 export interface Services {
   device: Device;
   storage: DiaryStorage;
+  vault: Vault;
+  lock: AppLock;
 }
 
 export function createServices(device: Device): Services {
-  return { device, storage: new SqliteStorage(device.database) };
+  const storage = new SqliteStorage(device.database);
+  return {
+    device,
+    storage,
+    vault: new Vault(device, storage),
+    lock: new AppLock(device, storage)
+  };
 }

@@ -4,9 +4,8 @@ import { Provider } from "react-redux";
 import type { Device } from "@/device";
 import { createServices } from "@/services";
 
-import { startClock } from "./clockSlice";
-import { openDiary } from "./diarySlice";
 import { ServicesContext } from "./hooks";
+import { startApp } from "./startApp";
 import { createAppStore } from "./store";
 
 interface Props {
@@ -18,10 +17,7 @@ export function StateProvider({ device, children }: Props): ReactNode {
   const [services] = useState(() => createServices(device));
   const [store] = useState(() => createAppStore(services));
 
-  useEffect(() => {
-    void store.dispatch(openDiary());
-    return startClock(device, store.dispatch);
-  }, [device, store]);
+  useEffect(() => startApp(services, store.dispatch), [services, store]);
 
   return (
     <ServicesContext value={services}>

@@ -1,6 +1,15 @@
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 
-export const ALL_TAGS = ["Project", "Equipment", "Plant", "Entry", "Strain"] as const;
+export const ALL_TAGS = [
+  "Project",
+  "Equipment",
+  "Plant",
+  "Entry",
+  "Strain",
+  "Problem",
+  "Photo",
+  "Device"
+] as const;
 export type Tag = (typeof ALL_TAGS)[number];
 
 /** `userMessage` is null for errors whose own message must not be displayed. */

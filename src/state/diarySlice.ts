@@ -2,33 +2,18 @@ import { createAsyncThunk, createSlice, type PayloadAction } from "@reduxjs/tool
 
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings";
 import type { Services } from "@/services";
-import { NewerSchemaError } from "@/storage/migrate";
-
-export type DiaryFailure = "unreadable" | "newerVersion";
+import { loadDiary, type OpenResult } from "@/services/startup";
 
 interface DiaryState {
-  status: "opening" | "ready" | DiaryFailure;
+  status: "opening" | OpenResult["status"];
   settings: Settings;
 }
 
 const initialState: DiaryState = { status: "opening", settings: DEFAULT_SETTINGS };
 
-export const openDiary = createAsyncThunk<DiaryState, void, { extra: Services }>(
+export const openDiary = createAsyncThunk<OpenResult, void, { extra: Services }>(
   "diary/open",
-  async (_argument, { extra: { storage } }) => {
-    try {
-      await storage.open();
-      return {
-        status: "ready",
-        settings: await storage.read(({ settings }) => settings.get())
-      };
-    } catch (error) {
-      return {
-        ...initialState,
-        status: error instanceof NewerSchemaError ? "newerVersion" : "unreadable"
-      };
-    }
-  }
+  (_argument, { extra }) => loadDiary(extra)
 );
 
 /** Holds the settings outside RTK Query, so that every screen reads them synchronously. */

@@ -73,6 +73,16 @@ export function defineSnapshot<Result, Argument = void>(
   return { ...defineRead([], read), keepUnusedDataFor: 0 };
 }
 
+/** Defines a query of system state, which reruns when the app returns to the foreground. */
+export function defineDeviceRead<Result>(
+  read: (device: Device) => Promise<Result>
+): ReadDefinition<Result, void> {
+  return {
+    providesTags: ["Device"],
+    queryFn: createQueryFunction(({ device }) => read(device))
+  };
+}
+
 /** Defines an infinite query over a newest-first list with keyset paging. */
 export function definePagedRead<Row extends Cursor, Argument>(
   providesTags: readonly Tag[],

@@ -11,6 +11,7 @@ import type { Services } from "@/services";
 import { api } from "./api";
 import { clockSlice } from "./clockSlice";
 import { diarySlice } from "./diarySlice";
+import { createMaintenanceMiddleware } from "./maintenance";
 
 const reducer = combineSlices(api, clockSlice, diarySlice);
 
@@ -27,7 +28,7 @@ export function createAppStore(services: Services): AppStore {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false
-      }).concat(api.middleware),
+      }).concat(api.middleware, createMaintenanceMiddleware(services)),
     // The default defers each query result to the next frame; local reads finish sooner.
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers({ autoBatch: { type: "tick" } })

@@ -5,13 +5,18 @@ import { runTransaction } from "./transaction";
 
 export class NewerSchemaError extends Error {}
 
+/** Returns 0 for a database that was just created. */
+export async function readSchemaVersion(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.runQuery("PRAGMA user_version");
+  return Number(row?.[0]);
+}
+
 /** Applies the pending `migrations` in one transaction, then sets the connection's pragmas. */
 export async function migrateDatabase(
   connection: SqlConnection,
   migrations = MIGRATIONS
 ): Promise<void> {
-  const [versionRow] = await connection.runQuery("PRAGMA user_version");
-  const version = Number(versionRow?.[0]);
+  const version = await readSchemaVersion(connection);
   if (version > migrations.length) {
     throw new NewerSchemaError(
       `user_version ${version} exceeds the supported version ${migrations.length}`

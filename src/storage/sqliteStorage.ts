@@ -1,7 +1,7 @@
 import type { DatabaseDriver, SqlConnection } from "@/device/database";
 
 import type { DiaryStorage, StorageOperation } from "./diaryStorage";
-import { migrateDatabase } from "./migrate";
+import { migrateDatabase, readSchemaVersion } from "./migrate";
 import { createRepositories, type Repositories } from "./repositories";
 import { TaskQueue } from "./taskQueue";
 import { runTransaction } from "./transaction";
@@ -18,11 +18,12 @@ export class SqliteStorage implements DiaryStorage {
 
   constructor(private readonly driver: DatabaseDriver) {}
 
-  open(): Promise<void> {
+  open(beforeCreate?: () => Promise<void>): Promise<void> {
     return this.queue.enqueue(async () => {
       if (this.database) return;
       const connection = await this.driver.open();
       try {
+        if ((await readSchemaVersion(connection)) === 0) await beforeCreate?.();
         await migrateDatabase(connection);
       } catch (error) {
         await connection.close();

@@ -1,9 +1,18 @@
 import { screen } from "@testing-library/react-native";
 import Database from "better-sqlite3";
 
-import { buildPlant, buildProject } from "../support/records";
-import { expectText, pressText, renderApp, typeText } from "../support/renderApp";
-import { createTestDevice, openTestServices } from "../support/testDevice";
+import {
+  expectText,
+  passPrompt,
+  pressText,
+  renderApp,
+  typeText
+} from "../support/renderApp";
+import {
+  createTestDevice,
+  openSeededServices,
+  openTestServices
+} from "../support/testDevice";
 
 test("a failed save shows an error, keeps the input and stores nothing", async () => {
   const { device } = await openTestServices();
@@ -25,24 +34,26 @@ test("a database from a newer version is reported and left unmodified", async ()
   const originalBytes = device.database.sqlite.serialize();
   renderApp(device);
 
+  await passPrompt(device);
   await expectText("This diary is from a newer Cloche");
   expect(device.database.sqlite.serialize().equals(originalBytes)).toBe(true);
 });
 
-test("a corrupt database gets the recovery screen", async () => {
+test("a corrupt database gets the recovery screen, behind the lock", async () => {
   const device = createTestDevice();
   device.database.sqlite = new Database(Buffer.alloc(4096, "not a database"));
   renderApp(device);
 
+  await expectText("Unlock");
+  expect(
+    screen.queryByText("Your diary won't open", { includeHiddenElements: true })
+  ).toBeNull();
+  await passPrompt(device);
   await expectText("Your diary won't open");
 });
 
 test("a rendering error gets the crash screen", async () => {
-  const { device, storage } = await openTestServices();
-  await storage.write(async ({ projects, plants }) => {
-    await projects.save(buildProject());
-    await plants.save(buildPlant());
-  });
+  const { device } = await openSeededServices();
   device.database.sqlite.exec("UPDATE plants SET stage_changes = '[null]'");
   const consoleError = jest.spyOn(console, "error").mockImplementation();
   renderApp(device);

@@ -27,3 +27,8 @@ export async function pressText(...texts: (string | RegExp)[]) {
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label, {}, FIND_OPTIONS), text);
 }
+
+export async function passPrompt({ authenticator }) {
+  await expectText("Unlock");
+  await act(async () => authenticator.pendingPrompt.answer(true));
+}

@@ -4,12 +4,13 @@ import type { Device } from "@/device";
 import type { LatitudeResult } from "@/device/location";
 import { createServices } from "@/services";
 
-import { AdjustableClock } from "../../dev/standIns/clock";
+import { createStandIns } from "../../dev/standIns";
 import type { KeyValueStore } from "../../dev/standIns/keyValueStore";
-import { ManualLifecycle } from "../../dev/standIns/lifecycle";
 import { MemoryDatabase } from "./memoryDatabase";
+import { MemoryFiles } from "./memoryFiles";
+import { buildPlant, buildProject } from "./records";
 
-export function createMemoryStore(): KeyValueStore {
+function createMemoryStore(): KeyValueStore {
   const values = new Map<string, string>();
   return {
     getItem: (key) => values.get(key) ?? null,
@@ -19,12 +20,23 @@ export function createMemoryStore(): KeyValueStore {
 }
 
 export function createTestDevice() {
-  const clock = new AdjustableClock(createMemoryStore());
-  clock.setTime(new Date("2027-01-07T12:00"));
+  const standIns = createStandIns(createMemoryStore());
+  const cache = new MemoryFiles();
+  standIns.clock.setTime(new Date("2027-01-07T12:00"));
+
   return {
-    clock,
+    ...standIns,
+    cache,
     database: new MemoryDatabase(),
-    lifecycle: new ManualLifecycle(),
+    files: new MemoryFiles(),
+    imageEncoder: {
+      // Copies the file with its metadata, which is the worst case for the filter.
+      async encodeImage(uri: string) {
+        await cache.writeFile(`${uri}-encoded`, await cache.readFile(uri));
+        return `${uri}-encoded`;
+      }
+    },
+    imagePicker: { pickImages: async () => [], takePendingImages: async () => [] },
     locator: {
       readLatitude: async (): Promise<LatitudeResult> => ({ status: "denied" })
     },
@@ -36,4 +48,14 @@ export async function openTestServices(device = createTestDevice()) {
   const services = createServices(device);
   await services.storage.open();
   return { ...services, device };
+}
+
+/** Opens a diary that holds the default project and plant of records.ts. */
+export async function openSeededServices() {
+  const services = await openTestServices();
+  await services.storage.write(async ({ projects, plants }) => {
+    await projects.save(buildProject());
+    await plants.save(buildPlant());
+  });
+  return services;
 }

@@ -1,17 +1,12 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { use, useRef, type ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-
-import { createStylesHook } from "@/theme/styles";
-import { CONTENT_COLUMN, SCREEN_PADDING } from "@/theme/tokens";
 
 import { IconButton } from "../controls/IconButton";
 import { useFeedback, type Deletion } from "../feedback/useFeedback";
+import { Footer } from "../layout/Footer";
 import { Screen } from "../layout/Screen";
 import { ScrollBody } from "../layout/ScrollBody";
-import { Stack } from "../layout/Stack";
 import { DISCARD_CONFIRMATION, SaveButton, type SaveProps } from "./SaveButton";
 
 interface Props<Input extends FieldValues, Output, Result> extends SaveProps<
@@ -35,9 +30,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   children,
   ...saveProps
 }: Props<Input, Output, Result>): ReactNode {
-  const styles = useStyles();
   const navigation = useNavigation();
-  const tabBarHeight = use(BottomTabBarHeightContext);
   const { requestConfirmation, confirmDeletion } = useFeedback();
   const { isDirty } = useFormState({ control: saveProps.form.control });
   const isFinishedRef = useRef(false);
@@ -73,25 +66,14 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       }
     >
       <ScrollBody>{children}</ScrollBody>
-      <KeyboardStickyView offset={{ opened: tabBarHeight }}>
-        <Stack gap={8} style={styles.footer}>
-          <SaveButton
-            {...saveProps}
-            onSaved={(result, values) =>
-              leaveScreen(onSaved && (() => onSaved(result, values)))
-            }
-          />
-        </Stack>
-      </KeyboardStickyView>
+      <Footer>
+        <SaveButton
+          {...saveProps}
+          onSaved={(result, values) =>
+            leaveScreen(onSaved && (() => onSaved(result, values)))
+          }
+        />
+      </Footer>
     </Screen>
   );
 }
-
-const useStyles = createStylesHook((palette) => ({
-  footer: {
-    ...CONTENT_COLUMN,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: 12,
-    backgroundColor: palette.screen
-  }
-}));

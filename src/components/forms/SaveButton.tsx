@@ -24,6 +24,7 @@ export interface SaveProps<Input extends FieldValues, Output, Result> {
   form: SchemaForm<Input, Output>;
   saveLabel?: string;
   destructive?: boolean;
+  isSaveDisabled?: boolean;
   /** Resolving to false cancels the save. */
   confirmSave?: (values: Output) => Promise<boolean>;
   onSave: (values: Output) => PendingMutation<Result>;
@@ -35,6 +36,7 @@ export function SaveButton<Input extends FieldValues, Output, Result>({
   form,
   saveLabel = "Save",
   destructive,
+  isSaveDisabled,
   confirmSave,
   onSave,
   onSaved
@@ -64,6 +66,7 @@ export function SaveButton<Input extends FieldValues, Output, Result>({
       <Button
         label={saveLabel}
         destructive={destructive}
+        disabled={isSaveDisabled}
         onPress={() => form.handleSubmit(saveValues)()}
       />
     </>

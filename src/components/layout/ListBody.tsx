@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CARD_GAP, CONTENT_COLUMN } from "@/theme/tokens";
 
+import { Text } from "../Text";
 import { BODY_STYLE } from "./ScrollBody";
 import { Stack } from "./Stack";
 
@@ -13,6 +14,8 @@ interface Props<Item> extends Pick<
 > {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
+  /** Consecutive items with the same heading form a section. */
+  getHeading?: (item: Item) => string;
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactElement;
@@ -23,21 +26,36 @@ interface Props<Item> extends Pick<
 export function ListBody<Item extends { id: string }>({
   items,
   renderItem,
+  getHeading,
   header,
   footer,
   empty,
   gap = CARD_GAP,
   ...listProps
 }: Props<Item>): ReactNode {
+  function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
+    const heading = getHeading?.(item);
+    const previousItem = items[index - 1];
+    const startsSection = heading !== (previousItem && getHeading?.(previousItem));
+    return (
+      <View style={{ paddingBottom: gap }}>
+        {startsSection && (
+          <Text role="heading" variant="section" style={styles.heading}>
+            {heading}
+          </Text>
+        )}
+        {renderItem(item)}
+      </View>
+    );
+  }
+
   return (
     <View style={styles.column}>
       <FlashList
         {...listProps}
         data={items}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => (
-          <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={
           header ? <Stack style={styles.section}>{header}</Stack> : null
         }
@@ -56,5 +74,6 @@ export function ListBody<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   column: { ...CONTENT_COLUMN, flex: 1 },
+  heading: { paddingTop: 4, paddingBottom: 8 },
   section: { paddingBottom: CARD_GAP }
 });

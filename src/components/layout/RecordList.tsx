@@ -10,21 +10,22 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement;
   empty: Omit<EmptyStateProps, "action">;
   addAction: Action;
+  getHeading?: (item: Item) => string;
 }
 
 /** A list of query results whose `addAction` is in the empty state, or else above the rows. */
 export function RecordList<Item extends { id: string }>({
   query,
-  renderItem,
   empty,
-  addAction
+  addAction,
+  ...listProps
 }: Props<Item>): ReactNode {
   return (
     <QueryView query={query}>
       {(items) => (
         <ListBody
+          {...listProps}
           items={items}
-          renderItem={renderItem}
           header={
             items.length > 0 && <Button variant="outlined" icon="plus" {...addAction} />
           }

@@ -1,12 +1,5 @@
-import { useEffect, useEffectEvent, type ReactNode } from "react";
-import {
-  BackHandler,
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View
-} from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
@@ -23,6 +16,7 @@ import { CONTENT_COLUMN, SCREEN_PADDING } from "@/theme/tokens";
 import { IconButton } from "../controls/IconButton";
 import { Row, Stack } from "../layout/Stack";
 import { Text } from "../Text";
+import { useBackButton } from "../useBackButton";
 
 const ENTER_OFFSET = 64;
 const DISMISS_DISTANCE = 80;
@@ -108,18 +102,6 @@ function SheetPanel({ title, footer, onClose, children }: SheetProps): ReactNode
       </Animated.View>
     </KeyboardAvoidingView>
   );
-}
-
-/** Subscribes once per mount, so the most recently opened sheet handles the press. */
-function useBackButton(onPress: () => void): void {
-  const handlePress = useEffectEvent(onPress);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handlePress();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 }
 
 const useStyles = createStylesHook((palette) => ({

@@ -22,6 +22,9 @@ function wrapDatabase(database: SQLiteDatabase): SqlConnection {
   };
 }
 
-export function createDatabaseDriver(): DatabaseDriver {
-  return { open: async () => wrapDatabase(await openDatabaseAsync(DATABASE_FILE_NAME)) };
+export function createDatabaseDriver(directory?: string): DatabaseDriver {
+  return {
+    open: async () =>
+      wrapDatabase(await openDatabaseAsync(DATABASE_FILE_NAME, {}, directory))
+  };
 }

@@ -2,10 +2,29 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 
 import type { Device } from "..";
 import { createDatabaseDriver } from "./database";
+import { cache, createFileStore } from "./files";
+import { imageEncoder } from "./imageEncoder";
+import { imagePicker } from "./imagePicker";
 import { locator } from "./location";
+import { preparePrivateDirectory } from "./privateDirectory";
+import { authenticator, screenPrivacy, secrets } from "./security";
 import { clock, lifecycle, random } from "./system";
 
 export function createExpoDevice(): Device {
   void preventAutoHideAsync();
-  return { clock, database: createDatabaseDriver(), lifecycle, locator, random };
+  const privateDirectory = preparePrivateDirectory();
+  return {
+    authenticator,
+    cache,
+    clock,
+    database: createDatabaseDriver(privateDirectory.uri),
+    files: createFileStore(privateDirectory),
+    imageEncoder,
+    imagePicker,
+    lifecycle,
+    locator,
+    random,
+    screenPrivacy,
+    secrets
+  };
 }

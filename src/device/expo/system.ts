@@ -4,7 +4,10 @@ import { AppState } from "react-native";
 
 import type { Clock, Lifecycle, Random } from "../system";
 
-export const clock: Clock = { getNow: () => new Date() };
+export const clock: Clock = {
+  getNow: () => new Date(),
+  getMonotonicMs: () => performance.now()
+};
 
 export const random: Random = { createId: () => randomUUID() };
 

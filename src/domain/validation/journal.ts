@@ -9,7 +9,8 @@ import {
   WATER_KINDS,
   type EntryMeasurement
 } from "../logEntry";
-import { defineChoice, defineOptionalNumber, noteSchema } from "./fields";
+import { PROBLEM_CATEGORIES, SEVERITIES } from "../problem";
+import { defineChoice, defineOptionalNumber, nameSchema, noteSchema } from "./fields";
 
 const measurementFields = Object.fromEntries(
   Object.entries(ENTRY_MEASUREMENTS).map(([field, { quantity }]) => [
@@ -25,6 +26,7 @@ export const entrySchema = z.transform(normalizeEntry).pipe(
       id: z.string(),
       projectId: z.string(),
       plantIds: z.array(z.string()),
+      photoIds: z.array(z.string()),
       type: defineChoice(ENTRY_TYPES),
       at: z.iso.datetime().nullable(),
       waterKind: defineChoice(WATER_KINDS).nullable(),
@@ -37,3 +39,13 @@ export const entrySchema = z.transform(normalizeEntry).pipe(
       message: "This entry is empty. Fill in something to save."
     })
 );
+
+export const problemSchema = z.object({
+  category: defineChoice(PROBLEM_CATEGORIES),
+  title: nameSchema,
+  severity: z.literal(SEVERITIES),
+  plantIds: z.array(z.string()),
+  openedAt: z.iso.datetime(),
+  note: noteSchema,
+  photoIds: z.array(z.string())
+});

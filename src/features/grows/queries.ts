@@ -14,7 +14,7 @@ export const projectsApi = api.injectEndpoints({
     listProjects: build.query(defineRead(["Project"], ({ projects }) => projects.list())),
     listProjectOverviews: build.query(
       defineRead(
-        ["Project", "Plant", "Strain", "Entry"],
+        ["Project", "Plant", "Strain", "Entry", "Problem"],
         async ({ projects, plants }, { archived }: { archived: boolean }) => {
           const summaries = await projects.listSummaries(archived);
           const plantsByProject = groupBy(
@@ -32,7 +32,7 @@ export const projectsApi = api.injectEndpoints({
       )
     ),
     getProject: build.query(
-      defineRead(["Project", "Entry"], ({ projects }, id: string) =>
+      defineRead(["Project", "Entry", "Problem"], ({ projects }, id: string) =>
         projects.findSummary(id)
       )
     ),

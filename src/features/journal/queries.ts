@@ -1,10 +1,11 @@
 import type { LatestEntries } from "@/domain/entryPrefill";
-import { UserFacingError } from "@/domain/errors";
-import type { EntryDraft, EntrySummary } from "@/domain/logEntry";
+import type { EntrySummary } from "@/domain/logEntry";
 import type { PlantSummary } from "@/domain/plant";
 import type { Project } from "@/domain/project";
+import { saveEntry } from "@/services/journal";
 import { api, type Tag } from "@/state/api";
 import {
+  defineAction,
   definePagedRead,
   defineRead,
   defineSnapshot,
@@ -53,15 +54,7 @@ export const {
         })
       )
     ),
-    saveEntry: build.mutation(
-      defineWrite(["Entry"], async ({ entries }, draft: EntryDraft, { clock }) => {
-        const now = clock.getNow().toISOString();
-        const at = draft.at ?? now;
-        if (at > now)
-          throw new UserFacingError("That time is still to come. Pick an earlier one.");
-        await entries.save({ ...draft, at });
-      })
-    ),
+    saveEntry: build.mutation(defineAction(["Entry"], saveEntry)),
     deleteEntry: build.mutation(
       defineWrite(["Entry"], ({ entries }, id: string) => entries.delete(id))
     )

@@ -1,11 +1,28 @@
 import { eq } from "drizzle-orm";
-import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+import type {
+  SQLiteColumn,
+  SQLiteInsertValue,
+  SQLiteTable
+} from "drizzle-orm/sqlite-core";
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
+import { splitIntoChunks } from "@/domain/collections";
 import { UserFacingError } from "@/domain/errors";
+
+/** Keeps a statement under SQLite's limit of 32,766 parameters. */
+const ROWS_PER_INSERT = 500;
 
 export abstract class Repository {
   constructor(protected readonly orm: SqliteRemoteDatabase) {}
+
+  /** Inserts any number of `rows`, skipping those whose key exists. */
+  protected async insertRows<Table extends SQLiteTable>(
+    table: Table,
+    rows: SQLiteInsertValue<Table>[]
+  ): Promise<void> {
+    for (const chunk of splitIntoChunks(rows, ROWS_PER_INSERT))
+      await this.orm.insert(table).values(chunk).onConflictDoNothing();
+  }
 }
 
 /** Operations common to every table whose primary key is `id`. */

@@ -4,8 +4,9 @@ import type { EntrySummary, EntryType, LogEntry } from "@/domain/logEntry";
 
 import { plants } from "../schema/grows";
 import { entries, entryPlants } from "../schema/journal";
+import { photos } from "../schema/photos";
 import { RecordRepository } from "./base";
-import { selectArray } from "./expressions";
+import { matchIfSet, selectArray } from "./expressions";
 import { matchOlderThan, PAGE_SIZE, type Cursor } from "./paging";
 
 /** With `plantId`, matches that plant's entries in every project it has been in. */
@@ -20,7 +21,11 @@ const linkedPlants = sql`${entryPlants} link join ${plants} on ${plants.id} = li
 const summaryColumns = {
   ...getTableColumns(entries),
   plantIds: selectArray<string>(plants.id, linkedPlants),
-  plantNames: selectArray<string>(plants.name, linkedPlants)
+  plantNames: selectArray<string>(plants.name, linkedPlants),
+  photoIds: selectArray<string>(
+    photos.id,
+    sql`${photos} where ${photos.entryId} = ${entries.id}`
+  )
 };
 
 export class EntryRepository extends RecordRepository<typeof entries.$inferSelect> {
@@ -53,7 +58,7 @@ export class EntryRepository extends RecordRepository<typeof entries.$inferSelec
         .where(
           and(
             eq(entryPlants.plantId, plantId),
-            type ? eq(entryPlants.type, type) : undefined,
+            matchIfSet(entryPlants.type, type),
             matchOlderThan(cursor, entryPlants.at, entryPlants.entryId)
           )
         )
@@ -66,7 +71,7 @@ export class EntryRepository extends RecordRepository<typeof entries.$inferSelec
       .where(
         and(
           eq(entries.projectId, projectId),
-          type ? eq(entries.type, type) : undefined,
+          matchIfSet(entries.type, type),
           matchOlderThan(cursor, entries.at, entries.id)
         )
       )
@@ -78,10 +83,9 @@ export class EntryRepository extends RecordRepository<typeof entries.$inferSelec
     const { id: entryId, at, type, plantIds } = entry;
     await super.save(entry);
     await this.orm.delete(entryPlants).where(eq(entryPlants.entryId, entryId));
-    if (plantIds.length > 0) {
-      await this.orm
-        .insert(entryPlants)
-        .values(plantIds.map((plantId) => ({ plantId, at, entryId, type })));
-    }
+    await this.insertRows(
+      entryPlants,
+      plantIds.map((plantId) => ({ plantId, at, entryId, type }))
+    );
   }
 }

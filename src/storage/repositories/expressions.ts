@@ -1,4 +1,5 @@
-import { isNull, notInArray, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { eq, isNull, notInArray, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import { NON_WATERING_KINDS } from "@/domain/logEntry";
 
@@ -20,4 +21,12 @@ export function selectArray<Value>(column: SQLWrapper, source: SQL): SQL<Value[]
   // Nesting keeps table qualifiers, which drizzle strips from top-level selected columns.
   const subquery = sql`select json_group_array(${column}) from ${source}`;
   return sql`(${subquery})`.mapWith((json: string): Value[] => JSON.parse(json));
+}
+
+/** An equality condition that is omitted when `value` is null or undefined. */
+export function matchIfSet(
+  column: SQLiteColumn,
+  value: string | boolean | null | undefined
+): SQL | undefined {
+  return value === null || value === undefined ? undefined : eq(column, value);
 }

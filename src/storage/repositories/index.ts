@@ -4,7 +4,9 @@ import type { SqlConnection } from "@/device/database";
 
 import { EntryRepository } from "./entries";
 import { EquipmentRepository } from "./equipment";
+import { PhotoRepository } from "./photos";
 import { PlantRepository } from "./plants";
+import { ProblemRepository } from "./problems";
 import { ProjectRepository } from "./projects";
 import { SettingsRepository } from "./settings";
 import { StrainRepository } from "./strains";
@@ -12,7 +14,9 @@ import { StrainRepository } from "./strains";
 export interface Repositories {
   entries: EntryRepository;
   equipment: EquipmentRepository;
+  photos: PhotoRepository;
   plants: PlantRepository;
+  problems: ProblemRepository;
   projects: ProjectRepository;
   settings: SettingsRepository;
   strains: StrainRepository;
@@ -30,7 +34,9 @@ export function createRepositories(connection: SqlConnection): Repositories {
   return {
     entries: new EntryRepository(orm),
     equipment: new EquipmentRepository(orm),
+    photos: new PhotoRepository(orm),
     plants: new PlantRepository(orm),
+    problems: new ProblemRepository(orm),
     projects: new ProjectRepository(orm),
     settings: new SettingsRepository(orm),
     strains: new StrainRepository(orm)

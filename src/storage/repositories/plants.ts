@@ -1,4 +1,14 @@
-import { and, desc, eq, getTableColumns, inArray, ne, notExists } from "drizzle-orm";
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  ne,
+  notExists
+} from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 
 import type { Instant } from "@/domain/calendar";
@@ -12,9 +22,11 @@ import { sortByName } from "@/domain/text";
 
 import { plants, projects } from "../schema/grows";
 import { entries, entryPlants } from "../schema/journal";
+import { photoPlants } from "../schema/photos";
+import { problemPlants, problems } from "../schema/problems";
 import { strains } from "../schema/strains";
 import { RecordRepository } from "./base";
-import { isWateringKind, selectScalar } from "./expressions";
+import { isWateringKind, matchIfSet, selectScalar } from "./expressions";
 
 export interface PlantFilter {
   ids?: string[];
@@ -48,11 +60,24 @@ export class PlantRepository extends RecordRepository<Plant> {
       )
       .orderBy(desc(entryPlants.at))
       .limit(1);
+    const latestPhoto = this.orm
+      .select({ id: photoPlants.photoId })
+      .from(photoPlants)
+      .where(eq(photoPlants.plantId, plants.id))
+      .orderBy(desc(photoPlants.at))
+      .limit(1);
+    const openProblems = this.orm
+      .select({ count: count() })
+      .from(problemPlants)
+      .innerJoin(problems, eq(problems.id, problemPlants.problemId))
+      .where(and(eq(problemPlants.plantId, plants.id), isNull(problems.resolvedAt)));
     const rows = await this.orm
       .select({
         ...getTableColumns(plants),
         strain: strains,
         projectName: projects.name,
+        latestPhotoId: selectScalar<string | null>(latestPhoto),
+        openProblemCount: selectScalar<number>(openProblems),
         lastWateredAt: selectScalar<Instant | null>(lastWatering)
       })
       .from(plants)
@@ -61,10 +86,11 @@ export class PlantRepository extends RecordRepository<Plant> {
       .where(
         and(
           ids && inArray(plants.id, ids),
-          archived === undefined ? undefined : eq(projects.archived, archived),
+
           stages && inArray(plants.stage, stages),
-          projectId ? eq(plants.projectId, projectId) : undefined,
-          strainId ? eq(plants.strainId, strainId) : undefined
+          matchIfSet(plants.projectId, projectId),
+          matchIfSet(plants.strainId, strainId),
+          matchIfSet(projects.archived, archived)
         )
       );
     return sortByName(rows);

@@ -1,4 +1,13 @@
-import { and, countDistinct, desc, eq, getTableColumns, ne, type SQL } from "drizzle-orm";
+import {
+  and,
+  countDistinct,
+  desc,
+  eq,
+  getTableColumns,
+  isNull,
+  ne,
+  type SQL
+} from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Instant } from "@/domain/calendar";
@@ -6,6 +15,8 @@ import type { Project, ProjectSummary } from "@/domain/project";
 
 import { equipment, plants, projects } from "../schema/grows";
 import { entries, entryPlants } from "../schema/journal";
+import { photos } from "../schema/photos";
+import { problems } from "../schema/problems";
 import { RecordRepository } from "./base";
 import { isWateringKind, selectScalar } from "./expressions";
 
@@ -14,6 +25,8 @@ export interface ProjectContents {
   plantCount: number;
   equipmentCount: number;
   entryCount: number;
+  problemCount: number;
+  photoCount: number;
   /** Plants now in another project that have entries in this one. */
   movedPlantCount: number;
 }
@@ -52,6 +65,8 @@ export class ProjectRepository extends RecordRepository<Project> {
       plantCount: await this.orm.$count(plants, eq(plants.projectId, id)),
       equipmentCount: await this.orm.$count(equipment, eq(equipment.projectId, id)),
       entryCount: await this.orm.$count(entries, eq(entries.projectId, id)),
+      problemCount: await this.orm.$count(problems, eq(problems.projectId, id)),
+      photoCount: await this.orm.$count(photos, eq(photos.projectId, id)),
       movedPlantCount: moved?.count ?? 0
     };
   }
@@ -62,6 +77,10 @@ export class ProjectRepository extends RecordRepository<Project> {
     return this.orm
       .select({
         ...getTableColumns(projects),
+        openProblemCount: this.orm.$count(
+          problems,
+          and(eq(problems.projectId, projects.id), isNull(problems.resolvedAt))
+        ),
         tempC: this.selectFromLatestEntry<number>(entries.tempC, isClimate),
         humidityPct: this.selectFromLatestEntry<number>(entries.humidityPct, isClimate),
         lastWateredAt: this.selectFromLatestEntry<Instant>(entries.at, isWatering)

@@ -2,7 +2,8 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/controls/Button";
 import { FullScreenMessage } from "@/components/feedback/FullScreenMessage";
-import { openDiary, type DiaryFailure } from "@/state/diarySlice";
+import type { DiaryFailure } from "@/services/startup";
+import { openDiary } from "@/state/diarySlice";
 import { useAppDispatch } from "@/state/hooks";
 
 const MESSAGES: Record<DiaryFailure, { title: string; message: string }> = {
@@ -10,6 +11,11 @@ const MESSAGES: Record<DiaryFailure, { title: string; message: string }> = {
     title: "Your diary won't open",
     message:
       "Cloche has left it exactly as it is. Check that your phone has free space, then try again."
+  },
+  missing: {
+    title: "Your records are missing",
+    message:
+      "Cloche found your photos but not the diary they belong to. The photos have been left as they are."
   },
   newerVersion: {
     title: "This diary is from a newer Cloche",

@@ -2,12 +2,14 @@ import { memo, type ReactNode } from "react";
 
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/layout/Card";
+import { Row } from "@/components/layout/Stack";
 import { Caption } from "@/components/Text";
 import { ENVIRONMENTS } from "@/domain/project";
 import { getProjectProgress } from "@/domain/projectProgress";
 import { formatCount, joinParts } from "@/domain/text";
 import { StageBar } from "@/features/plants/components/StageBar";
 import { STAGE_TONES } from "@/features/plants/components/stageTones";
+import { ProblemFlag } from "@/features/problems/components/ProblemFlag";
 import { useStackNavigation } from "@/routes";
 import { useToday } from "@/state/hooks";
 
@@ -44,7 +46,12 @@ export const ProjectCard = memo(function ProjectCard({
       onPress={() => navigation.navigate("Project", { projectId: project.id })}
     >
       {leadPlant && <StageBar plant={leadPlant} />}
-      {otherPlantsLabel !== "" && <Caption>Also {otherPlantsLabel}</Caption>}
+      {(otherPlantsLabel !== "" || project.openProblemCount > 0) && (
+        <Row wrap spread>
+          {otherPlantsLabel !== "" && <Caption>Also {otherPlantsLabel}</Caption>}
+          <ProblemFlag count={project.openProblemCount} />
+        </Row>
+      )}
       {!project.archived && <ConditionTiles project={project} />}
     </Card>
   );

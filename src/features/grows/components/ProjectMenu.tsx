@@ -17,11 +17,15 @@ function describeDeletion({
   plantCount,
   entryCount,
   equipmentCount,
+  problemCount,
+  photoCount,
   movedPlantCount
 }: ProjectContents): string {
   const contents = [
     formatCount(plantCount, "plant"),
     formatCount(entryCount, "journal entry", "journal entries"),
+    formatCount(photoCount, "photo"),
+    formatCount(problemCount, "problem"),
     formatCount(equipmentCount, "setup item")
   ];
   const movedWarning =

@@ -9,6 +9,7 @@ import { describeEnvironment } from "@/domain/project";
 import { LogButton } from "@/features/journal/components/LogButton";
 import { ProjectTimeline } from "@/features/journal/components/ProjectTimeline";
 import { PlantsSection } from "@/features/plants/components/PlantsSection";
+import { ProblemsSection } from "@/features/problems/components/ProblemsSection";
 import type { ProjectSection, RouteProps } from "@/routes";
 import { useToday } from "@/state/hooks";
 
@@ -20,6 +21,7 @@ import { useGetProjectQuery } from "../queries";
 const SECTIONS: Record<ProjectSection, string> = {
   plants: "Plants",
   timeline: "Timeline",
+  problems: "Problems",
   setup: "Setup"
 };
 
@@ -59,6 +61,7 @@ export function ProjectScreen({ navigation, route }: RouteProps<"Project">): Rea
         >
           {section === "plants" && <PlantsSection project={project} />}
           {section === "timeline" && <ProjectTimeline project={project} />}
+          {section === "problems" && <ProblemsSection projectId={projectId} />}
           {section === "setup" && <SetupSection projectId={projectId} />}
           <LogButton projectId={projectId} />
         </Screen>

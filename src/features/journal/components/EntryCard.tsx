@@ -10,6 +10,7 @@ import {
   getEntryTitle
 } from "@/domain/entryText";
 import type { EntrySummary } from "@/domain/logEntry";
+import { PhotoPreviews } from "@/features/vault/components/PhotoPreviews";
 import { useStackNavigation } from "@/routes";
 import { useUnits } from "@/state/hooks";
 
@@ -33,6 +34,7 @@ export const EntryCard = memo(function EntryCard({
     >
       {values !== "" && <Text variant="label">{values}</Text>}
       {entry.note !== "" && <Text numberOfLines={4}>{entry.note}</Text>}
+      <PhotoPreviews photoIds={entry.photoIds} />
     </Card>
   );
 });

@@ -11,12 +11,15 @@ import { useDisclosure } from "@/components/useDisclosure";
 import { formatDateTime } from "@/domain/dateText";
 import type { EntryDraft } from "@/domain/logEntry";
 import type { Plant } from "@/domain/plant";
-import { capitalizeText } from "@/domain/text";
+import { capitalizeText, formatCount } from "@/domain/text";
+import { PhotoField } from "@/features/vault/components/PhotoField";
+import type { PhotoImport } from "@/features/vault/usePhotoImport";
 import { useToday } from "@/state/hooks";
 
 interface Props {
   form: SchemaForm<EntryDraft>;
   plants: Plant[];
+  photoImport: PhotoImport;
 }
 
 function describeSelection(plants: Plant[], plantIds: string[]): string {
@@ -26,10 +29,18 @@ function describeSelection(plants: Plant[], plantIds: string[]): string {
   return `${plantIds.length === plants.length ? "All " : ""}${plantIds.length} plants`;
 }
 
-/** Chips that summarize an entry's plants and time, and expand to edit them. */
-export function EntryOptions({ form: { control }, plants }: Props): ReactNode {
+/** Chips that summarize an entry's plants, time and photos, and expand to edit them. */
+export function EntryOptions({
+  form: { control },
+  plants,
+  photoImport
+}: Props): ReactNode {
   const today = useToday();
-  const [plantIds, at] = useWatch({ control, name: ["plantIds", "at"] });
+  const [plantIds, at, photoIds] = useWatch({
+    control,
+    name: ["plantIds", "at", "photoIds"]
+  });
+  const photoEditor = useDisclosure(photoIds.length > 0);
   const plantsEditor = useDisclosure();
   const timeEditor = useDisclosure();
 
@@ -45,6 +56,14 @@ export function EntryOptions({ form: { control }, plants }: Props): ReactNode {
         />
       )}
       {timeEditor.isOpen && <DateTimeField control={control} name="at" label="When" />}
+      {photoEditor.isOpen && (
+        <PhotoField
+          control={control}
+          name="photoIds"
+          label="Photos"
+          photoImport={photoImport}
+        />
+      )}
       <Row wrap>
         {plants.length > 0 && (
           <Chip
@@ -59,6 +78,12 @@ export function EntryOptions({ form: { control }, plants }: Props): ReactNode {
           label={at ? capitalizeText(formatDateTime(at, today)) : "Now"}
           selected={timeEditor.isOpen}
           onPress={timeEditor.toggle}
+        />
+        <Chip
+          icon="camera-outline"
+          label={photoIds.length > 0 ? formatCount(photoIds.length, "photo") : "Photo"}
+          selected={photoEditor.isOpen}
+          onPress={photoEditor.toggle}
         />
       </Row>
     </>

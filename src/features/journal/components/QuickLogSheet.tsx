@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 
 import { useFeedback } from "@/components/feedback/useFeedback";
 import { FormSheet } from "@/components/forms/FormSheet";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { USER_EDIT, useSchemaForm } from "@/components/forms/useSchemaForm";
 import { QuerySheet } from "@/components/sheets/QuerySheet";
 import { prefillEntry } from "@/domain/entryPrefill";
 import { getEntryTitle } from "@/domain/entryText";
 import { createEntryDraft, type EntryType, type LogEntry } from "@/domain/logEntry";
 import { isActive } from "@/domain/plant";
 import { entrySchema } from "@/domain/validation/journal";
+import { usePhotoImport } from "@/features/vault/usePhotoImport";
 import { useNewId } from "@/state/hooks";
 
 import {
@@ -69,11 +70,15 @@ function QuickLogForm({
       latestEntries
     );
   const form = useSchemaForm(entrySchema, { ...draft, amountMode: "total" });
+  const photoImport = usePhotoImport((ids) =>
+    form.setValue("photoIds", [...form.getValues("photoIds"), ...ids], USER_EDIT)
+  );
 
   return (
     <FormSheet
       title={entry ? "Edit entry" : `Log to ${project.name}`}
       form={form}
+      isSaveDisabled={photoImport.progress !== null}
       onSave={saveEntry}
       onSaved={
         entry
@@ -90,7 +95,7 @@ function QuickLogForm({
         plants={selectablePlants}
         prefillSources={entry ? {} : latestEntries}
       />
-      <EntryOptions form={form} plants={selectablePlants} />
+      <EntryOptions form={form} photoImport={photoImport} plants={selectablePlants} />
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { FilterChip } from "@/components/controls/FilterChip";
 import { toOptions } from "@/components/controls/options";
@@ -8,11 +8,10 @@ import { Card } from "@/components/layout/Card";
 import { ListBody } from "@/components/layout/ListBody";
 import { IconTile } from "@/components/layout/ListRow";
 import { Row } from "@/components/layout/Stack";
-import { Text } from "@/components/Text";
 import { formatRelativeDate } from "@/domain/dateText";
 import { ENTRY_TYPES, type EntryType } from "@/domain/logEntry";
 import { capitalizeText } from "@/domain/text";
-import { buildTimeline, type Milestone, type TimelineRow } from "@/domain/timeline";
+import { buildTimeline, type Milestone } from "@/domain/timeline";
 import { STAGE_TONES } from "@/features/plants/components/stageTones";
 import { useToday } from "@/state/hooks";
 
@@ -37,21 +36,6 @@ export function Timeline({
   const query = useListEntriesInfiniteQuery({ projectId, plantId, type });
   const visibleMilestones = type ? [] : milestones.filter(({ date }) => date <= today);
 
-  function renderRow(row: TimelineRow): ReactElement {
-    switch (row.rowType) {
-      case "day":
-        return (
-          <Text role="heading" variant="section" style={{ paddingTop: 6 }}>
-            {capitalizeText(formatRelativeDate(row.date, today))}
-          </Text>
-        );
-      case "entry":
-        return <EntryCard entry={row.entry} />;
-      case "milestone":
-        return <MilestoneCard milestone={row} />;
-    }
-  }
-
   return (
     <QueryView query={query}>
       {({ pages }) => (
@@ -59,7 +43,14 @@ export function Timeline({
           gap={8}
           items={buildTimeline(pages.flat(), visibleMilestones, query.hasNextPage)}
           getItemType={(row) => row.rowType}
-          renderItem={renderRow}
+          getHeading={({ date }) => capitalizeText(formatRelativeDate(date, today))}
+          renderItem={(row) =>
+            row.rowType === "entry" ? (
+              <EntryCard entry={row.entry} />
+            ) : (
+              <MilestoneCard milestone={row} />
+            )
+          }
           onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
           header={
             <Row wrap>

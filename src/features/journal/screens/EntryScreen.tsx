@@ -13,6 +13,7 @@ import { useDisclosure } from "@/components/useDisclosure";
 import { formatDateTime } from "@/domain/dateText";
 import { getEntryTitle, listEntryValues } from "@/domain/entryText";
 import type { EntrySummary } from "@/domain/logEntry";
+import { PhotosCard } from "@/features/vault/components/PhotosCard";
 import { useStackNavigation, type RouteProps } from "@/routes";
 import { useToday, useUnits } from "@/state/hooks";
 
@@ -39,7 +40,8 @@ function EntryDetail({ entry }: { entry: EntrySummary }): ReactNode {
   function requestDeletion(): Promise<void> {
     return confirmDeletion({
       name: "this entry",
-      message: "It is removed from the timeline of every plant it names.",
+      message:
+        "It is removed from the timeline of every plant it names, along with its photos.",
       deleteRecord: () => deleteEntry(entry.id),
       onDeleted: navigation.goBack
     });
@@ -73,6 +75,11 @@ function EntryDetail({ entry }: { entry: EntrySummary }): ReactNode {
         <Card title="Plants">
           <Text>{[...entry.plantNames].sort().join(", ") || "Whole grow"}</Text>
         </Card>
+        <PhotosCard
+          photoIds={entry.photoIds}
+          projectId={entry.projectId}
+          owner={{ entryId: entry.id }}
+        />
       </ScrollBody>
       <FloatingButton icon="pencil-outline" label="Edit" onPress={editSheet.open} />
       {editSheet.isOpen && (

@@ -11,6 +11,8 @@ import {
   describeOrigin,
   describeOutlook
 } from "@/domain/plantText";
+import { ProblemFlag } from "@/features/problems/components/ProblemFlag";
+import { PhotoImage } from "@/features/vault/components/PhotoImage";
 import { useStackNavigation } from "@/routes";
 import { useToday } from "@/state/hooks";
 
@@ -28,6 +30,11 @@ export const PlantCard = memo(function PlantCard({
 
   return (
     <Card
+      leading={
+        plant.latestPhotoId !== null && (
+          <PhotoImage id={plant.latestPhotoId} style={{ width: 52, height: 52 }} />
+        )
+      }
       title={plant.name}
       subtitle={describeOrigin(plant)}
       trailing={<Badge label={label} tone={STAGE_TONES[stage]} />}
@@ -40,6 +47,7 @@ export const PlantCard = memo(function PlantCard({
           <Caption>{describeLastWatering(plant.lastWateredAt, today)}</Caption>
         )}
       </Row>
+      <ProblemFlag count={plant.openProblemCount} />
     </Card>
   );
 });

@@ -10,6 +10,7 @@ import type { PlantSummary } from "@/domain/plant";
 import { getPlantProgress } from "@/domain/plantProgress";
 import { describeOrigin, describeOutlook } from "@/domain/plantText";
 import { capitalizeText, formatCount, MISSING_VALUE } from "@/domain/text";
+import { ProblemFlag } from "@/features/problems/components/ProblemFlag";
 import { useToday } from "@/state/hooks";
 
 import { StageBar } from "./StageBar";
@@ -28,6 +29,7 @@ export function PlantStatusCard({ plant }: { plant: PlantSummary }): ReactNode {
       subtitle={describeOutlook(plant, today)}
     >
       <StageBar plant={plant} />
+      <ProblemFlag count={plant.openProblemCount} />
       <Tiles>
         <Tile
           label="Age"

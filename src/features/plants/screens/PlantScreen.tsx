@@ -8,14 +8,16 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { listMilestones } from "@/domain/timeline";
 import { LogButton } from "@/features/journal/components/LogButton";
 import { Timeline } from "@/features/journal/components/Timeline";
+import { ProblemsSection } from "@/features/problems/components/ProblemsSection";
 import type { RouteProps } from "@/routes";
 
 import { PlantMenu } from "../components/PlantMenu";
+import { PlantPhotosCard } from "../components/PlantPhotosCard";
 import { PlantStatusCard } from "../components/PlantStatusCard";
 import { StageHistory } from "../components/StageHistory";
 import { useGetPlantQuery } from "../queries";
 
-const SECTIONS = { overview: "Overview", timeline: "Timeline" };
+const SECTIONS = { overview: "Overview", timeline: "Timeline", problems: "Problems" };
 
 export function PlantScreen({ route }: RouteProps<"Plant">): ReactNode {
   const query = useGetPlantQuery(route.params.plantId);
@@ -40,6 +42,7 @@ export function PlantScreen({ route }: RouteProps<"Plant">): ReactNode {
           {section === "overview" && (
             <ScrollBody>
               <PlantStatusCard plant={plant} />
+              <PlantPhotosCard plant={plant} />
               <StageHistory plant={plant} />
             </ScrollBody>
           )}
@@ -49,6 +52,9 @@ export function PlantScreen({ route }: RouteProps<"Plant">): ReactNode {
               plantId={plant.id}
               milestones={listMilestones([plant], [])}
             />
+          )}
+          {section === "problems" && (
+            <ProblemsSection projectId={plant.projectId} plantId={plant.id} />
           )}
           <LogButton projectId={plant.projectId} plantId={plant.id} />
         </Screen>

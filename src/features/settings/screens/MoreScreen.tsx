@@ -11,12 +11,26 @@ export function MoreScreen({ navigation }: RouteProps<"MoreHome">): ReactNode {
   return (
     <Screen isTabRoot overline="Cloche" title="More">
       <ScrollBody>
+        <Card title="Your diary">
+          <ListRow
+            icon="image-multiple-outline"
+            title="Photo vault"
+            subtitle="Hidden from your gallery"
+            onPress={() => navigation.navigate("Vault", {})}
+          />
+        </Card>
         <Card title="This phone">
           <ListRow
             icon="cog-outline"
             title="Settings"
-            subtitle="Units and theme"
+            subtitle="Lock, units and theme"
             onPress={() => navigation.navigate("Settings")}
+          />
+          <ListRow
+            icon="shield-check-outline"
+            title="Privacy"
+            subtitle="What is stored, and where"
+            onPress={() => navigation.navigate("Privacy")}
           />
         </Card>
         <Caption centered>No account, no cloud, no network.</Caption>

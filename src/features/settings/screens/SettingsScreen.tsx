@@ -10,6 +10,7 @@ import {
   THEME_MODES,
   VOLUME_UNITS
 } from "@/domain/settings";
+import { LockSettingsCard } from "@/features/lock/components/LockSettingsCard";
 
 import { SettingChoice } from "../components/SettingChoice";
 
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen overline="Your way" title="Settings">
       <ScrollBody>
+        <LockSettingsCard />
         <Card title="Units">
           <SettingChoice
             setting="temperatureUnit"

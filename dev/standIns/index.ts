@@ -1,0 +1,28 @@
+import type { Device } from "@/device";
+
+import { ManualAuthenticator } from "./authenticator";
+import { AdjustableClock } from "./clock";
+import type { KeyValueStore } from "./keyValueStore";
+import { ManualLifecycle } from "./lifecycle";
+import { createSecretStore } from "./secrets";
+import { Toggles } from "./toggles";
+
+export interface StandIns extends Pick<Device, "screenPrivacy" | "secrets"> {
+  authenticator: ManualAuthenticator;
+  clock: AdjustableClock;
+  lifecycle: ManualLifecycle;
+  toggles: Toggles;
+}
+
+/** The stand-ins that need no browser API, shared by the dev entry and the Jest tests. */
+export function createStandIns(store: KeyValueStore): StandIns {
+  const toggles = new Toggles(store);
+  return {
+    authenticator: new ManualAuthenticator(toggles),
+    clock: new AdjustableClock(store),
+    lifecycle: new ManualLifecycle(),
+    screenPrivacy: { hideFromAppSwitcher: async () => undefined },
+    secrets: createSecretStore(store, toggles),
+    toggles
+  };
+}

@@ -1,0 +1,58 @@
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  hasHardwareAsync,
+  isEnrolledAsync,
+  SecurityLevel
+} from "expo-local-authentication";
+import {
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync
+} from "expo-screen-capture";
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY
+} from "expo-secure-store";
+import { Platform } from "react-native";
+
+import {
+  SECRET_KEYS,
+  type Authenticator,
+  type ScreenPrivacy,
+  type SecretStore
+} from "../security";
+
+export const authenticator: Authenticator = {
+  async getEnrollment() {
+    if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return "none";
+    return (await hasHardwareAsync()) && (await isEnrolledAsync())
+      ? "biometric"
+      : "credential";
+  },
+  async authenticate(promptMessage) {
+    const { success } = await authenticateAsync({
+      promptMessage,
+      disableDeviceFallback: false
+    });
+    return success;
+  }
+};
+
+export const secrets: SecretStore = {
+  readSecret: (key) => getItemAsync(key),
+  writeSecret: (key, value) =>
+    setItemAsync(key, value, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+  async clear() {
+    for (const key of SECRET_KEYS) await deleteItemAsync(key);
+  }
+};
+
+export const screenPrivacy: ScreenPrivacy = {
+  // On iOS, preventing capture can blank the views that export cards are captured from.
+  hideFromAppSwitcher: () =>
+    Platform.OS === "ios"
+      ? enableAppSwitcherProtectionAsync(1)
+      : preventScreenCaptureAsync()
+};

@@ -1,0 +1,43 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import { BackHandler, Keyboard, View } from "react-native";
+
+import { Button } from "@/components/controls/Button";
+import { Text } from "@/components/Text";
+import { useBackButton } from "@/components/useBackButton";
+import { useServices } from "@/state/hooks";
+
+import { useLockState } from "../useLockState";
+import { Cover } from "./Cover";
+
+/** Hides `children` while locked without unmounting them, which preserves unsaved forms. */
+export function LockGate({ children }: PropsWithChildren): ReactNode {
+  const { isLocked, hasUnlocked, activity } = useLockState();
+  return (
+    <>
+      <View
+        aria-hidden={isLocked}
+        style={{ flex: 1, display: isLocked ? "none" : "flex" }}
+      >
+        {hasUnlocked && children}
+      </View>
+      {(isLocked || activity !== "active") && (
+        <Cover>{isLocked && <UnlockPrompt />}</Cover>
+      )}
+    </>
+  );
+}
+
+function UnlockPrompt(): ReactNode {
+  const { lock } = useServices();
+  useBackButton(() => BackHandler.exitApp());
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <>
+      <Text tone="quiet" centered>
+        Locked. Use your fingerprint, face or screen lock to open it.
+      </Text>
+      <Button icon="lock-open-outline" label="Unlock" onPress={() => lock.unlock()} />
+    </>
+  );
+}

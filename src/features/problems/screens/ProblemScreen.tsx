@@ -1,0 +1,106 @@
+import type { ReactNode } from "react";
+
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/controls/Button";
+import { QueryScreen } from "@/components/feedback/QueryView";
+import { useFeedback } from "@/components/feedback/useFeedback";
+import { Card } from "@/components/layout/Card";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { ActionMenu, type MenuAction } from "@/components/sheets/ActionMenu";
+import { Text } from "@/components/Text";
+import { describePlantNames } from "@/domain/entryText";
+import { PROBLEM_CATEGORIES, type ProblemSummary } from "@/domain/problem";
+import { PhotosCard } from "@/features/vault/components/PhotosCard";
+import { useStackNavigation, type RouteProps } from "@/routes";
+import { useDevice, useToday } from "@/state/hooks";
+
+import { describeProblemStatus, getSeverityTone } from "../components/ProblemCard";
+import {
+  useDeleteProblemMutation,
+  useGetProblemQuery,
+  useSetProblemResolvedMutation
+} from "../queries";
+
+export function ProblemScreen({ route }: RouteProps<"Problem">): ReactNode {
+  const query = useGetProblemQuery(route.params.problemId);
+  return (
+    <QueryScreen title="Problem" query={query}>
+      {(problem) => <ProblemDetail problem={problem} />}
+    </QueryScreen>
+  );
+}
+
+function ProblemDetail({ problem }: { problem: ProblemSummary }): ReactNode {
+  const navigation = useStackNavigation();
+  const today = useToday();
+  const { clock } = useDevice();
+  const { confirmDeletion, runMutation, showMessage } = useFeedback();
+  const [setResolved] = useSetProblemResolvedMutation();
+  const [deleteProblem] = useDeleteProblemMutation();
+  const { id, title, projectId, resolvedAt } = problem;
+
+  function toggleResolved(): Promise<void> {
+    return runMutation(
+      setResolved({ id, resolvedAt: resolvedAt ? null : clock.getNow().toISOString() }),
+      () =>
+        showMessage(resolvedAt ? "Problem reopened" : "Problem resolved", () =>
+          setResolved(problem)
+        )
+    );
+  }
+
+  const actions: MenuAction[] = [
+    {
+      icon: "pencil-outline",
+      label: "Edit problem",
+      onPress: () => navigation.navigate("ProblemForm", { projectId, problem })
+    },
+    {
+      icon: "trash-can-outline",
+      label: "Delete problem",
+      destructive: true,
+      onPress: () =>
+        confirmDeletion({
+          name: title,
+          message: "Its photos go with it.",
+          deleteRecord: () => deleteProblem(id),
+          onDeleted: navigation.goBack
+        })
+    }
+  ];
+
+  return (
+    <Screen
+      overline={PROBLEM_CATEGORIES[problem.category]}
+      title={title}
+      actions={<ActionMenu title={title} actions={actions} />}
+    >
+      <ScrollBody>
+        <Card
+          title={describeProblemStatus(problem, today)}
+          subtitle={describePlantNames(problem.plantNames)}
+          outlineTone={getSeverityTone(problem)}
+          trailing={
+            <Badge
+              tone={getSeverityTone(problem)}
+              label={`Severity ${problem.severity} of 5`}
+            />
+          }
+        >
+          {problem.note !== "" && <Text selectable>{problem.note}</Text>}
+          <Button
+            variant={resolvedAt ? "outlined" : "filled"}
+            label={resolvedAt ? "Reopen" : "Resolve"}
+            onPress={toggleResolved}
+          />
+        </Card>
+        <PhotosCard
+          photoIds={problem.photoIds}
+          projectId={projectId}
+          owner={{ problemId: id }}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}

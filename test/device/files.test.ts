@@ -1,0 +1,39 @@
+import { File, Paths } from "expo-file-system";
+
+import { cache, createFileStore } from "@/device/expo/files";
+import { preparePrivateDirectory } from "@/device/expo/privateDirectory";
+
+const mockExcludeFromBackup = jest.fn();
+
+// expo-file-system runs on the in-memory mock that it ships for Jest.
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  requireNativeModule: () => ({ excludeFromBackup: mockExcludeFromBackup })
+}));
+
+test("the private directory is excluded from iOS backups", () => {
+  const { uri } = preparePrivateDirectory();
+  expect(mockExcludeFromBackup).toHaveBeenCalledWith(uri);
+});
+
+test("writing creates the parent directory and replaces the content", async () => {
+  const files = createFileStore(preparePrivateDirectory());
+  await files.writeFile("photos/a.jpg", Uint8Array.of(1, 2, 3));
+  await files.writeFile("photos/a.jpg", Uint8Array.of(4));
+  expect([...(await files.readFile("photos/a.jpg"))]).toEqual([4]);
+  expect(await files.listFiles("photos")).toEqual(["a.jpg"]);
+});
+
+test("a missing path is not an error", async () => {
+  const files = createFileStore(preparePrivateDirectory());
+  await files.deleteFile("missing/a.jpg");
+  expect(await files.readFile("missing/a.jpg")).toBeNull();
+  expect(await files.listFiles("missing")).toEqual([]);
+});
+
+test("clearing the cache deletes the picker's copies", async () => {
+  const copy = new File(Paths.cache, "ImagePicker/copy.jpg");
+  copy.create({ intermediates: true });
+  await cache.clear();
+  expect(copy.exists).toBe(false);
+});
