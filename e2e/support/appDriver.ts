@@ -1,5 +1,9 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
+import type { AppActivity } from "@/device/system";
+
+import type { ToggleName } from "../../dev/standIns/toggles";
+
 const CONTROL_ROLES = ["button", "tab", "radio", "checkbox", "switch"] as const;
 
 /** Operates the app through roles, names and visible text. */
@@ -23,6 +27,49 @@ export class AppDriver {
 
   async moveClock(localTime: string): Promise<void> {
     await this.page.evaluate((time) => window.cloche.moveClock(time), localTime);
+  }
+
+  async setToggle(name: ToggleName): Promise<void> {
+    await this.page.evaluate(
+      (toggle) => window.cloche.device.toggles.set(toggle, true),
+      name
+    );
+    await this.setActivity("active");
+  }
+
+  async setActivity(activity: AppActivity): Promise<void> {
+    await this.page.evaluate(
+      (value) => window.cloche.device.lifecycle.emit(value),
+      activity
+    );
+  }
+
+  /** Presses the control `name` and answers its file chooser with `files`. */
+  async chooseFiles(
+    name: string,
+    files: Parameters<Locator["setInputFiles"]>[0]
+  ): Promise<void> {
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.tap(name)
+    ]);
+    await chooser.setFiles(files);
+  }
+
+  listFiles(directory: string): Promise<string[]> {
+    return this.page.evaluate(
+      async (path) => (await window.cloche.device.files.listFiles(path)).sort(),
+      directory
+    );
+  }
+
+  async readFile(path: string): Promise<Buffer> {
+    return Buffer.from(
+      (await this.page.evaluate(
+        (filePath) => window.cloche.device.files.readFile(filePath),
+        path
+      )) ?? []
+    );
   }
 
   /** Returns the last match, which belongs to the topmost sheet or dialog. */
