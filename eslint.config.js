@@ -64,6 +64,8 @@ module.exports = defineConfig(
   {
     settings: { "import/internal-regex": "^@/" },
     rules: {
+      // Node exposes no named exports for the UMD packages that the tests use.
+      "import/no-named-as-default-member": "off",
       "import/order": [
         "error",
         {

@@ -5,6 +5,8 @@ import type {
 } from "@react-navigation/native-stack";
 
 import type { Equipment } from "@/domain/equipment";
+import type { MixerValues } from "@/domain/lab/mixer";
+import type { LogTarget } from "@/domain/logEntry";
 import type { Plant } from "@/domain/plant";
 import type { Problem } from "@/domain/problem";
 import type { Project } from "@/domain/project";
@@ -31,6 +33,7 @@ export type StackParams = {
   Vault: Pick<PhotoFilter, "projectId" | "plantId">;
   PhotoViewer: { filter: PhotoFilter; photoId: string };
   LabHome: undefined;
+  Mixer: { preset: Partial<MixerValues>; logTarget?: LogTarget };
   GeneticsHome: undefined;
   HarvestHome: undefined;
   MoreHome: undefined;

@@ -4,6 +4,7 @@ import { createServices } from "@/services";
 import { createDemoContext } from "./context";
 import { addDemoGrows } from "./grows";
 import { addDemoJournal } from "./journal";
+import { addDemoLab } from "./lab";
 import { addDemoPhotos } from "./photos";
 import { addDemoStrains } from "./strains";
 
@@ -21,6 +22,7 @@ export async function loadDemoDiary(device: Device): Promise<void> {
   );
   await storage.write(async (repositories) => {
     await addDemoJournal(repositories, context, grows);
+    await addDemoLab(repositories, context, grows);
   });
   await addDemoPhotos(services, context, grows);
 }

@@ -45,3 +45,7 @@ export function getWeekNumber(dayNumber: number): number {
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
 }
+
+export function getDayStart(date: LocalDate): Instant {
+  return parseLocalDate(date).toISOString();
+}

@@ -1,7 +1,12 @@
+import { listUnknownStrengths, type Mix } from "./lab/mix";
 import type { EntryDraft, EntryType, LogEntry } from "./logEntry";
+import { QUANTITIES } from "./quantities";
 
 /** The latest entry of each type in one project, by `at`. */
 export type LatestEntries = Partial<Record<EntryType, LogEntry | null>>;
+
+/** The fields that `linkMix` can overwrite, besides `mixId`. */
+export const MIX_PREFILL_FIELDS = ["ph", "ecMs", "waterMl", "waterKind"] as const;
 
 /** Fills the fields of every entry type, so that switching type needs no further read. */
 export function prefillEntry(
@@ -18,5 +23,20 @@ export function prefillEntry(
     waterMl: water?.plantIds.length === draft.plantIds.length ? water.waterMl : null,
     waterKind: water?.waterKind ?? null,
     technique: training?.technique ?? null
+  };
+}
+
+/** Links `mix` to `draft`. Measured values take precedence, then the computed EC, then the draft's. */
+export function linkMix(draft: EntryDraft, mix: Mix): EntryDraft {
+  const isComputedEcValid =
+    mix.computedEc <= QUANTITIES.ec.max && listUnknownStrengths(mix).length === 0;
+  const waterMl = mix.volumeL * 1000;
+  return {
+    ...draft,
+    mixId: mix.id,
+    ph: mix.measuredPh ?? draft.ph,
+    ecMs: mix.measuredEc ?? (isComputedEcValid ? mix.computedEc : draft.ecMs),
+    waterMl: waterMl <= QUANTITIES.waterAmount.max ? waterMl : null,
+    waterKind: mix.isTopUp ? "topUp" : "feed"
   };
 }

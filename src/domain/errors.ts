@@ -1,2 +1,14 @@
 /** An error whose `message` is written for display. No other error's message is shown. */
 export class UserFacingError extends Error {}
+
+const MAX_LISTED_DEPENDENTS = 5;
+
+/** Blocks the deletion of a record while `dependents` (descriptions of other records) reference it. */
+export function assertUnused(dependents: string[]): void {
+  if (dependents.length === 0) return;
+  const hiddenCount = dependents.length - MAX_LISTED_DEPENDENTS;
+  const list =
+    dependents.slice(0, MAX_LISTED_DEPENDENTS).join(", ") +
+    (hiddenCount > 0 ? ` and ${hiddenCount} more` : "");
+  throw new UserFacingError(`It can't be deleted while it is used by ${list}.`);
+}

@@ -1,4 +1,5 @@
 import type { Instant } from "./calendar";
+import type { Mix } from "./lab/mix";
 
 export const ENTRY_TYPES = {
   climate: "Climate",
@@ -13,12 +14,15 @@ export const WATER_KINDS = {
   plain: "Plain water",
   flush: "Flush",
   foliar: "Foliar",
-  topDress: "Top-dress"
+  topDress: "Top-dress",
+  reservoirCheck: "Reservoir check",
+  topUp: "Top-up",
+  reservoirChange: "Reservoir change"
 };
 export type WaterKind = keyof typeof WATER_KINDS;
 
 /** Kinds that add no water to the roots and so do not count as "last watered". */
-export const NON_WATERING_KINDS: WaterKind[] = ["foliar", "topDress"];
+export const NON_WATERING_KINDS: WaterKind[] = ["foliar", "topDress", "reservoirCheck"];
 
 export const TECHNIQUES = {
   LST: "LST",
@@ -70,6 +74,7 @@ export interface LogEntry extends Record<EntryMeasurement, number | null> {
   type: EntryType;
   at: Instant;
   waterKind: WaterKind | null;
+  mixId: string | null;
   technique: keyof typeof TECHNIQUES | null;
   note: string;
   photoIds: string[];
@@ -77,6 +82,7 @@ export interface LogEntry extends Record<EntryMeasurement, number | null> {
 
 export interface EntrySummary extends LogEntry {
   plantNames: string[];
+  mix: Mix | null;
 }
 
 /** An entry being edited. A null `at` resolves to the time of saving. */
@@ -84,6 +90,13 @@ export interface EntryDraft extends Omit<LogEntry, "at"> {
   at: Instant | null;
   /** With "each", `waterMl` is per plant until `normalizeEntry` converts it to the total. */
   amountMode?: "total" | "each";
+}
+
+/** What a new entry is about. */
+export interface LogTarget {
+  projectId: string;
+  /** Defaults to every active plant of the project. */
+  plantIds?: string[];
 }
 
 const EMPTY_MEASUREMENTS: Record<EntryMeasurement, null> = {
@@ -108,6 +121,7 @@ export function createEntryDraft(id: string, projectId: string): EntryDraft {
     type: "note",
     at: null,
     waterKind: null,
+    mixId: null,
     technique: null,
     note: "",
     photoIds: []
@@ -120,6 +134,7 @@ export function normalizeEntry({ amountMode, ...draft }: EntryDraft): EntryDraft
     ...draft,
     ...EMPTY_MEASUREMENTS,
     waterKind: draft.type === "water" ? draft.waterKind : null,
+    mixId: draft.type === "water" ? draft.mixId : null,
     technique: draft.type === "training" ? draft.technique : null
   };
   for (const field of MEASUREMENTS_BY_TYPE[draft.type]) normalized[field] = draft[field];
@@ -133,6 +148,7 @@ export function hasContent(draft: EntryDraft): boolean {
   return (
     MEASUREMENTS_BY_TYPE[draft.type].some((field) => draft[field] !== null) ||
     draft.waterKind !== null ||
+    draft.mixId !== null ||
     draft.technique !== null ||
     draft.note !== "" ||
     draft.photoIds.length > 0

@@ -1,4 +1,5 @@
 import type { Instant, LocalDate } from "./calendar";
+import { NO_SCHEDULE, type ScheduleAssignment } from "./lab/scheduleAssignment";
 import type { Strain } from "./strain";
 
 export const STAGES = {
@@ -27,7 +28,7 @@ export interface StageFields {
   harvestDate: LocalDate | null;
 }
 
-export interface Plant extends StageFields {
+export interface Plant extends StageFields, ScheduleAssignment {
   id: string;
   projectId: string;
   strainId: string | null;
@@ -54,6 +55,7 @@ export function isFinished({ stage }: { stage: Stage }): boolean {
 /** Returns a seedling with an empty stage history. */
 export function createPlant(id: string, projectId: string): Plant {
   return {
+    ...NO_SCHEDULE,
     id,
     projectId,
     strainId: null,

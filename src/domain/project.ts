@@ -1,6 +1,7 @@
 import type { Instant, LocalDate } from "./calendar";
 import type { ClimateReading } from "./climate";
 import { calculateDaylightHours } from "./daylight";
+import { NO_SCHEDULE, type ScheduleAssignment } from "./lab/scheduleAssignment";
 import { compareText, joinParts } from "./text";
 
 export const ENVIRONMENTS = { indoor: "Indoor", outdoor: "Outdoor" };
@@ -11,7 +12,7 @@ export interface LightChange {
   toHours: number;
 }
 
-export interface Project {
+export interface Project extends ScheduleAssignment {
   id: string;
   name: string;
   environment: keyof typeof ENVIRONMENTS;
@@ -31,6 +32,7 @@ export interface ProjectSummary extends Project, ClimateReading {
 
 export function createProject(id: string, startDate: LocalDate): Project {
   return {
+    ...NO_SCHEDULE,
     id,
     name: "",
     environment: "indoor",

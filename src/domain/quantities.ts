@@ -70,6 +70,24 @@ const DEFINITIONS = {
   power: { label: "W", decimals: 0, min: 0, max: 50_000 },
   latitude: { label: "°", decimals: 4, min: -90, max: 90 },
   lightHours: { label: "h", decimals: 1, min: 0, max: 24 },
+  liquidDose: {
+    label: "ml/L",
+    decimals: 2,
+    min: 0,
+    max: 200,
+    alternatives: { gallons: { label: "ml/gal", decimals: 2, scale: LITRES_PER_GALLON } }
+  },
+  dryDose: {
+    label: "g/L",
+    decimals: 2,
+    min: 0,
+    max: 200,
+    alternatives: { gallons: { label: "g/gal", decimals: 2, scale: LITRES_PER_GALLON } }
+  },
+  liquidStock: { label: "ml", decimals: 0, min: 0, max: 1_000_000 },
+  dryStock: { label: "g", decimals: 0, min: 0, max: 1_000_000 },
+  strength: { label: "mS/cm per ml/L", decimals: 3, min: 0, max: 10 },
+  weeks: { label: "weeks", decimals: 0, min: 1, max: 52 },
   plantCount: { label: "", decimals: 0, min: 1, max: 100 }
 } satisfies Record<string, QuantityDefinition>;
 

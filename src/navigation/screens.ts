@@ -9,6 +9,7 @@ import { ProjectScreen } from "@/features/grows/screens/ProjectScreen";
 import { HarvestScreen } from "@/features/harvest/screens/HarvestScreen";
 import { EntryScreen } from "@/features/journal/screens/EntryScreen";
 import { LabScreen } from "@/features/lab/screens/LabScreen";
+import { MixerScreen } from "@/features/lab/screens/MixerScreen";
 import { PlantFormScreen } from "@/features/plants/screens/PlantFormScreen";
 import { PlantScreen } from "@/features/plants/screens/PlantScreen";
 import { ProblemFormScreen } from "@/features/problems/screens/ProblemFormScreen";
@@ -37,6 +38,7 @@ export const SCREEN_GETTERS: {
   Vault: () => VaultScreen,
   PhotoViewer: () => PhotoViewerScreen,
   LabHome: () => LabScreen,
+  Mixer: () => MixerScreen,
   GeneticsHome: () => GeneticsScreen,
   HarvestHome: () => HarvestScreen,
   MoreHome: () => MoreScreen,

@@ -8,6 +8,8 @@ export const ALL_TAGS = [
   "Strain",
   "Problem",
   "Photo",
+  "Lab",
+  "Mix",
   "Device"
 ] as const;
 export type Tag = (typeof ALL_TAGS)[number];

@@ -1,4 +1,7 @@
 import type { LocalDate } from "@/domain/calendar";
+import type { Mix } from "@/domain/lab/mix";
+import { createMixerValues, planMix, type MixerValues } from "@/domain/lab/mixer";
+import type { Nutrient } from "@/domain/lab/nutrient";
 import { createEntryDraft, type LogEntry } from "@/domain/logEntry";
 import { createPlant, type Plant, type Stage } from "@/domain/plant";
 import { createProject, type Project } from "@/domain/project";
@@ -27,5 +30,47 @@ export function buildEntry(overrides: Partial<LogEntry> = {}): LogEntry {
     ...createEntryDraft("entry", "tent"),
     at: "2027-01-05T10:00:00.000Z",
     ...overrides
+  };
+}
+
+export function buildNutrient(overrides: Partial<Nutrient> = {}): Nutrient {
+  return {
+    id: "base",
+    name: "Base",
+    form: "liquid",
+    n: 5,
+    p: 4,
+    k: 3,
+    ecPerMlPerL: 0.1,
+    bottleMl: 100,
+    remainingMl: 100,
+    ...overrides
+  };
+}
+
+/** Defaults to 10 L of water at EC 0.3 with 2 ml/L of the default nutrient. */
+export function buildMix(
+  values: Partial<MixerValues> = {},
+  nutrients = [buildNutrient()]
+): Mix {
+  const catalog = {
+    nutrients,
+    recipes: [],
+    waterProfiles: [{ id: "tap", name: "Tap", baseEc: 0.3, ph: null }]
+  };
+  const plan = planMix(
+    createMixerValues(catalog, null, {
+      volumeL: 10,
+      items: [{ nutrientId: "base", mlPerL: 2 }],
+      ...values
+    }),
+    catalog
+  );
+  return {
+    ...plan,
+    id: "mix",
+    at: "2027-01-07T10:00:00.000Z",
+    measuredPh: null,
+    measuredEc: null
   };
 }

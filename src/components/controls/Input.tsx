@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput, View, type TextInputProps, type ViewStyle } from "react-native";
 
 import { createStylesHook, usePalette } from "@/theme/styles";
 import { FONTS, RADIUS } from "@/theme/tokens";
@@ -10,6 +10,7 @@ interface Props extends TextInputProps {
   hasError?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  frameStyle?: ViewStyle;
   ref?: Ref<TextInput>;
 }
 
@@ -18,6 +19,7 @@ export function Input({
   hasError,
   leading,
   trailing,
+  frameStyle,
   style,
   ...props
 }: Props): ReactNode {
@@ -26,7 +28,14 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
+    <View
+      style={[
+        styles.frame,
+        frameStyle,
+        isFocused && styles.focused,
+        hasError && styles.invalid
+      ]}
+    >
       {leading}
       <TextInput
         aria-label={label}

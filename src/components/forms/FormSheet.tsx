@@ -13,7 +13,7 @@ interface Props<Input extends FieldValues, Output, Result> extends SaveProps<
 > {
   title: string;
   deletion?: Deletion;
-  onClose: () => void;
+  onClose: (isSaved?: boolean) => void;
   children: ReactNode;
 }
 
@@ -41,7 +41,7 @@ export function FormSheet<Input extends FieldValues, Output, Result>({
         <SaveButton
           {...saveProps}
           onSaved={(result, values) => {
-            onClose();
+            onClose(true);
             onSaved?.(result, values);
           }}
         />

@@ -9,7 +9,7 @@ import { RADIUS } from "@/theme/tokens";
 import { Caption, Text } from "../Text";
 import { Row } from "./Stack";
 
-interface Props {
+export interface CardProps {
   overline?: string;
   title?: string;
   subtitle?: string;
@@ -33,7 +33,7 @@ export function Card({
   outlineTone,
   onPress,
   children
-}: Props): ReactNode {
+}: CardProps): ReactNode {
   const styles = useStyles();
   const borderColor = usePalette()[outlineTone ?? "outline"];
   const style = [styles.card, highlighted && styles.highlighted, { borderColor }];

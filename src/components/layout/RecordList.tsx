@@ -6,32 +6,37 @@ import { QueryView, type QueryState } from "../feedback/QueryView";
 import { ListBody } from "./ListBody";
 
 interface Props<Item> {
-  query: QueryState<Item[]>;
+  /** The records, or the query that loads them. */
+  items: Item[] | QueryState<Item[]>;
   renderItem: (item: Item) => ReactElement;
+  getHeading?: (item: Item) => string;
   empty: Omit<EmptyStateProps, "action">;
   addAction: Action;
-  getHeading?: (item: Item) => string;
 }
 
-/** A list of query results whose `addAction` is in the empty state, or else above the rows. */
+/** A list whose `addAction` is in the empty state, or else above the rows. */
 export function RecordList<Item extends { id: string }>({
-  query,
+  items,
   empty,
   addAction,
   ...listProps
 }: Props<Item>): ReactNode {
-  return (
-    <QueryView query={query}>
-      {(items) => (
-        <ListBody
-          {...listProps}
-          items={items}
-          header={
-            items.length > 0 && <Button variant="outlined" icon="plus" {...addAction} />
-          }
-          empty={<EmptyState {...empty} action={addAction} />}
-        />
-      )}
-    </QueryView>
+  function renderList(records: Item[]): ReactNode {
+    return (
+      <ListBody
+        {...listProps}
+        items={records}
+        header={
+          records.length > 0 && <Button variant="outlined" icon="plus" {...addAction} />
+        }
+        empty={<EmptyState {...empty} action={addAction} />}
+      />
+    );
+  }
+
+  return Array.isArray(items) ? (
+    renderList(items)
+  ) : (
+    <QueryView query={items}>{renderList}</QueryView>
   );
 }

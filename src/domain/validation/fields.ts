@@ -9,11 +9,11 @@ const MAX_NOTE_LENGTH = 20_000;
 /** NumberField replaces this message with the range in the display unit. */
 export const OUT_OF_RANGE = "Out of range";
 
-export const nameSchema = z
+export const optionalNameSchema = z
   .string()
   .trim()
-  .min(1, "Enter a name")
   .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
+export const nameSchema = optionalNameSchema.min(1, "Enter a name");
 export const noteSchema = z
   .string()
   .trim()
@@ -32,6 +32,16 @@ export function defineOptionalNumber(quantity: Quantity): z.ZodNullable<z.ZodNum
 
 export function defineNumber(quantity: Quantity): z.ZodType<number, number | null> {
   return defineOptionalNumber(quantity).pipe(z.number("Enter a number"));
+}
+
+export function definePositiveNumber(
+  quantity: Quantity
+): z.ZodType<number, number | null> {
+  return defineNumber(quantity).refine((value) => value > 0, "Enter more than 0");
+}
+
+export function defineRequiredId(message: string): z.ZodType<string, string | null> {
+  return optionalIdSchema.pipe(z.string(message));
 }
 
 /** Accepts the keys of `labels`. */

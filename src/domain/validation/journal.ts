@@ -10,7 +10,13 @@ import {
   type EntryMeasurement
 } from "../logEntry";
 import { PROBLEM_CATEGORIES, SEVERITIES } from "../problem";
-import { defineChoice, defineOptionalNumber, nameSchema, noteSchema } from "./fields";
+import {
+  defineChoice,
+  defineOptionalNumber,
+  nameSchema,
+  noteSchema,
+  optionalIdSchema
+} from "./fields";
 
 const measurementFields = Object.fromEntries(
   Object.entries(ENTRY_MEASUREMENTS).map(([field, { quantity }]) => [
@@ -29,6 +35,7 @@ export const entrySchema = z.transform(normalizeEntry).pipe(
       photoIds: z.array(z.string()),
       type: defineChoice(ENTRY_TYPES),
       at: z.iso.datetime().nullable(),
+      mixId: optionalIdSchema,
       waterKind: defineChoice(WATER_KINDS).nullable(),
       technique: defineChoice(TECHNIQUES).nullable(),
       amountMode: z.enum(["total", "each"]).optional(),

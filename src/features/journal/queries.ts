@@ -1,4 +1,6 @@
+import { getDayStart, type LocalDate } from "@/domain/calendar";
 import type { LatestEntries } from "@/domain/entryPrefill";
+import type { Mix } from "@/domain/lab/mix";
 import type { EntrySummary } from "@/domain/logEntry";
 import type { PlantSummary } from "@/domain/plant";
 import type { Project } from "@/domain/project";
@@ -20,6 +22,7 @@ export interface QuickLogContext {
   project: Project;
   plants: PlantSummary[];
   latestEntries: LatestEntries;
+  mix: Mix | null;
 }
 
 export const {
@@ -41,11 +44,18 @@ export const {
     getQuickLogContext: build.query(
       defineSnapshot(
         async (
-          { projects, plants, entries },
-          { projectId }: { projectId: string }
+          { projects, plants, entries, mixes },
+          {
+            projectId,
+            mixId,
+            today
+          }: { projectId: string; mixId?: string | null; today: LocalDate }
         ): Promise<QuickLogContext> => ({
           project: await projects.get(projectId),
           plants: await plants.list({ projectId }),
+          mix: mixId
+            ? await mixes.find(mixId)
+            : await mixes.findLatestUnlogged(getDayStart(today)),
           latestEntries: {
             climate: await entries.findLatest({ projectId, type: "climate" }),
             water: await entries.findLatest({ projectId, type: "water" }),

@@ -8,6 +8,7 @@ import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import { splitIntoChunks } from "@/domain/collections";
 import { UserFacingError } from "@/domain/errors";
+import { sortByName } from "@/domain/text";
 
 /** Keeps a statement under SQLite's limit of 32,766 parameters. */
 const ROWS_PER_INSERT = 500;
@@ -61,5 +62,14 @@ export abstract class RecordRepository<Row extends { id: string }> extends Repos
 
   async delete(id: string): Promise<void> {
     await this.orm.delete(this.table).where(eq(this.table.id, id));
+  }
+}
+
+/** A table that is small enough to list whole, by name. */
+export abstract class NamedRecordRepository<
+  Row extends { id: string; name: string }
+> extends RecordRepository<Row> {
+  async list(): Promise<Row[]> {
+    return sortByName((await this.orm.select().from(this.table)) as Row[]);
   }
 }

@@ -4,6 +4,7 @@ import type { EntrySummary, EntryType, LogEntry } from "@/domain/logEntry";
 
 import { plants } from "../schema/grows";
 import { entries, entryPlants } from "../schema/journal";
+import { mixes } from "../schema/lab";
 import { photos } from "../schema/photos";
 import { RecordRepository } from "./base";
 import { matchIfSet, selectArray } from "./expressions";
@@ -20,6 +21,7 @@ const linkedPlants = sql`${entryPlants} link join ${plants} on ${plants.id} = li
 
 const summaryColumns = {
   ...getTableColumns(entries),
+  mix: mixes,
   plantIds: selectArray<string>(plants.id, linkedPlants),
   plantNames: selectArray<string>(plants.name, linkedPlants),
   photoIds: selectArray<string>(
@@ -35,6 +37,7 @@ export class EntryRepository extends RecordRepository<typeof entries.$inferSelec
     const [entry] = await this.orm
       .select(summaryColumns)
       .from(entries)
+      .leftJoin(mixes, eq(mixes.id, entries.mixId))
       .where(eq(entries.id, id));
     return entry ?? null;
   }
@@ -55,6 +58,7 @@ export class EntryRepository extends RecordRepository<typeof entries.$inferSelec
         .select(summaryColumns)
         .from(entryPlants)
         .innerJoin(entries, eq(entries.id, entryPlants.entryId))
+        .leftJoin(mixes, eq(mixes.id, entries.mixId))
         .where(
           and(
             eq(entryPlants.plantId, plantId),
@@ -68,6 +72,7 @@ export class EntryRepository extends RecordRepository<typeof entries.$inferSelec
     return this.orm
       .select(summaryColumns)
       .from(entries)
+      .leftJoin(mixes, eq(mixes.id, entries.mixId))
       .where(
         and(
           eq(entries.projectId, projectId),

@@ -4,6 +4,13 @@ import type { SqlConnection } from "@/device/database";
 
 import { EntryRepository } from "./entries";
 import { EquipmentRepository } from "./equipment";
+import {
+  NutrientRepository,
+  RecipeRepository,
+  ScheduleRepository,
+  WaterProfileRepository
+} from "./labCatalog";
+import { MixRepository } from "./mixes";
 import { PhotoRepository } from "./photos";
 import { PlantRepository } from "./plants";
 import { ProblemRepository } from "./problems";
@@ -14,12 +21,17 @@ import { StrainRepository } from "./strains";
 export interface Repositories {
   entries: EntryRepository;
   equipment: EquipmentRepository;
+  mixes: MixRepository;
+  nutrients: NutrientRepository;
   photos: PhotoRepository;
   plants: PlantRepository;
   problems: ProblemRepository;
   projects: ProjectRepository;
+  recipes: RecipeRepository;
+  schedules: ScheduleRepository;
   settings: SettingsRepository;
   strains: StrainRepository;
+  waterProfiles: WaterProfileRepository;
 }
 
 export function createRepositories(connection: SqlConnection): Repositories {
@@ -34,11 +46,16 @@ export function createRepositories(connection: SqlConnection): Repositories {
   return {
     entries: new EntryRepository(orm),
     equipment: new EquipmentRepository(orm),
+    mixes: new MixRepository(orm),
+    nutrients: new NutrientRepository(orm),
     photos: new PhotoRepository(orm),
     plants: new PlantRepository(orm),
     problems: new ProblemRepository(orm),
     projects: new ProjectRepository(orm),
+    recipes: new RecipeRepository(orm),
+    schedules: new ScheduleRepository(orm),
     settings: new SettingsRepository(orm),
-    strains: new StrainRepository(orm)
+    strains: new StrainRepository(orm),
+    waterProfiles: new WaterProfileRepository(orm)
   };
 }

@@ -1,13 +1,8 @@
 import type { Strain } from "@/domain/strain";
-import { sortByName } from "@/domain/text";
 
 import { strains } from "../schema/strains";
-import { RecordRepository } from "./base";
+import { NamedRecordRepository } from "./base";
 
-export class StrainRepository extends RecordRepository<Strain> {
+export class StrainRepository extends NamedRecordRepository<Strain> {
   protected readonly table = strains;
-
-  async list(): Promise<Strain[]> {
-    return sortByName(await this.orm.select().from(strains));
-  }
 }

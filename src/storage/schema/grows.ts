@@ -4,7 +4,13 @@ import type { EquipmentKind } from "@/domain/equipment";
 import type { Stage, StageChange } from "@/domain/plant";
 import type { LightChange, Project } from "@/domain/project";
 
+import { schedules } from "./lab";
 import { strains } from "./strains";
+
+const scheduleColumns = {
+  scheduleId: text().references(() => schedules.id, { onDelete: "set null" }),
+  scheduleStart: text()
+};
 
 export const projects = sqliteTable("projects", {
   id: text().primaryKey(),
@@ -14,6 +20,7 @@ export const projects = sqliteTable("projects", {
   lightHours: real(),
   lightChanges: text({ mode: "json" }).$type<LightChange[]>().notNull(),
   startDate: text().notNull(),
+  ...scheduleColumns,
   perpetual: integer({ mode: "boolean" }).notNull(),
   archived: integer({ mode: "boolean" }).notNull()
 });
@@ -45,6 +52,7 @@ export const plants = sqliteTable(
     strainId: text().references(() => strains.id),
     name: text().notNull(),
     germDate: text(),
+    ...scheduleColumns,
     stageChanges: text({ mode: "json" }).$type<StageChange[]>().notNull(),
     stage: text().$type<Stage>().notNull(),
     flowerStart: text(),

@@ -1,8 +1,10 @@
+import { sql } from "drizzle-orm";
 import { index, primaryKey, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { EntryType, LogEntry, WaterKind } from "@/domain/logEntry";
 
 import { plants, projects } from "./grows";
+import { mixes } from "./lab";
 
 export const entries = sqliteTable(
   "entries",
@@ -23,11 +25,15 @@ export const entries = sqliteTable(
     runoffPh: real(),
     runoffEcMs: real(),
     heightCm: real(),
+    mixId: text().references(() => mixes.id, { onDelete: "set null" }),
     waterKind: text().$type<WaterKind>(),
     technique: text().$type<LogEntry["technique"]>(),
     note: text().notNull()
   },
   (table) => [
+    index("entries_by_mix")
+      .on(table.mixId)
+      .where(sql`mix_id is not null`),
     index("entries_by_time").on(table.projectId, table.at, table.id),
     index("entries_by_type").on(table.projectId, table.type, table.at, table.id)
   ]

@@ -2,8 +2,10 @@ import type { ReactNode } from "react";
 
 import { useFeedback } from "@/components/feedback/useFeedback";
 import { ActionMenu } from "@/components/sheets/ActionMenu";
+import { useDisclosure } from "@/components/useDisclosure";
 import type { Project } from "@/domain/project";
 import { formatCount } from "@/domain/text";
+import { ScheduleAssignmentSheet } from "@/features/lab/components/ScheduleAssignmentSheet";
 import { useStackNavigation } from "@/routes";
 import type { ProjectContents } from "@/storage/repositories/projects";
 
@@ -41,6 +43,7 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
   const [setArchived] = useSetProjectArchivedMutation();
   const [countContents] = useLazyCountProjectContentsQuery();
   const [deleteProject] = useDeleteProjectMutation();
+  const scheduleSheet = useDisclosure();
   const { id, name, archived } = project;
 
   function toggleArchived(): Promise<void> {
@@ -67,26 +70,40 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
   }
 
   return (
-    <ActionMenu
-      title={name}
-      actions={[
-        {
-          icon: "pencil-outline",
-          label: "Edit grow",
-          onPress: () => navigation.navigate("ProjectForm", { project })
-        },
-        {
-          icon: "archive-outline",
-          label: archived ? "Restore from archive" : "Archive grow",
-          onPress: toggleArchived
-        },
-        {
-          icon: "trash-can-outline",
-          label: "Delete grow",
-          destructive: true,
-          onPress: requestDeletion
-        }
-      ]}
-    />
+    <>
+      <ActionMenu
+        title={name}
+        actions={[
+          {
+            icon: "pencil-outline",
+            label: "Edit grow",
+            onPress: () => navigation.navigate("ProjectForm", { project })
+          },
+          {
+            icon: "calendar-week-outline",
+            label: "Feeding schedule",
+            onPress: scheduleSheet.open
+          },
+          {
+            icon: "archive-outline",
+            label: archived ? "Restore from archive" : "Archive grow",
+            onPress: toggleArchived
+          },
+          {
+            icon: "trash-can-outline",
+            label: "Delete grow",
+            destructive: true,
+            onPress: requestDeletion
+          }
+        ]}
+      />
+      {scheduleSheet.isOpen && (
+        <ScheduleAssignmentSheet
+          kind="projects"
+          follower={project}
+          onClose={scheduleSheet.close}
+        />
+      )}
+    </>
   );
 }

@@ -29,7 +29,7 @@ export function SetupSection({ projectId }: { projectId: string }): ReactNode {
   const units = useUnits();
   return (
     <RecordList
-      query={useListEquipmentQuery(projectId)}
+      items={useListEquipmentQuery(projectId)}
       empty={{
         icon: "lightbulb-on-outline",
         title: "No setup recorded",

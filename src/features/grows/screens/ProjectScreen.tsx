@@ -5,6 +5,7 @@ import { toOptions } from "@/components/controls/options";
 import { PillBar } from "@/components/controls/PillBar";
 import { QueryScreen } from "@/components/feedback/QueryView";
 import { Screen } from "@/components/layout/Screen";
+import { useIsCompactWindow } from "@/components/useIsCompactWindow";
 import { describeEnvironment } from "@/domain/project";
 import { LogButton } from "@/features/journal/components/LogButton";
 import { ProjectTimeline } from "@/features/journal/components/ProjectTimeline";
@@ -25,14 +26,13 @@ const SECTIONS: Record<ProjectSection, string> = {
   setup: "Setup"
 };
 
-/** Below this height, measured in units of the text size, the tiles would crowd out the list. */
-const MIN_HEIGHT_FOR_TILES = 600;
 const MIN_WIDTH_FOR_VPD_TILE = 360;
 
 export function ProjectScreen({ navigation, route }: RouteProps<"Project">): ReactNode {
   const { projectId, section = "plants" } = route.params;
   const today = useToday();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
   const query = useGetProjectQuery(projectId);
 
   return (
@@ -44,7 +44,7 @@ export function ProjectScreen({ navigation, route }: RouteProps<"Project">): Rea
           actions={<ProjectMenu project={project} />}
           toolbar={
             <>
-              {height / fontScale >= MIN_HEIGHT_FOR_TILES && (
+              {!isCompact && (
                 <ConditionTiles
                   project={project}
                   showsVpd={width >= MIN_WIDTH_FOR_VPD_TILE}

@@ -9,6 +9,7 @@ import {
   describePlantNames,
   getEntryTitle
 } from "@/domain/entryText";
+import { describeMixItems } from "@/domain/lab/mix";
 import type { EntrySummary } from "@/domain/logEntry";
 import { PhotoPreviews } from "@/features/vault/components/PhotoPreviews";
 import { useStackNavigation } from "@/routes";
@@ -33,6 +34,7 @@ export const EntryCard = memo(function EntryCard({
       onPress={() => navigation.navigate("Entry", { entryId: entry.id })}
     >
       {values !== "" && <Text variant="label">{values}</Text>}
+      {entry.mix && <Caption>{describeMixItems(entry.mix)}</Caption>}
       {entry.note !== "" && <Text numberOfLines={4}>{entry.note}</Text>}
       <PhotoPreviews photoIds={entry.photoIds} />
     </Card>

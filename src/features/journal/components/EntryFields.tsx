@@ -10,6 +10,7 @@ import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { Collapsible } from "@/components/layout/Collapsible";
 import { Row } from "@/components/layout/Stack";
 import { Caption } from "@/components/Text";
+import type { LocalDate } from "@/domain/calendar";
 import { calculateVpd, getBandPosition, VPD_BANDS } from "@/domain/climate";
 import { formatDateTime } from "@/domain/dateText";
 import type { LatestEntries } from "@/domain/entryPrefill";
@@ -18,7 +19,8 @@ import {
   TECHNIQUES,
   WATER_KINDS,
   type EntryDraft,
-  type EntryMeasurement
+  type EntryMeasurement,
+  type LogEntry
 } from "@/domain/logEntry";
 import type { Plant, Stage } from "@/domain/plant";
 import type { Project } from "@/domain/project";
@@ -44,6 +46,16 @@ interface Props {
   prefillSources: LatestEntries;
 }
 
+function describeSource(
+  { at, waterKind }: LogEntry,
+  hasMix: boolean,
+  today: LocalDate
+): string {
+  const time = formatDateTime(at, today);
+  if (hasMix) return `Values the mix lacks are from ${time}`;
+  return joinParts(`From ${time}`, waterKind && WATER_KINDS[waterKind]);
+}
+
 /** The fields of the selected entry type, with the rarely used ones collapsed. */
 export function EntryFields({
   form: { control },
@@ -52,7 +64,10 @@ export function EntryFields({
   prefillSources
 }: Props): ReactNode {
   const today = useToday();
-  const [type, plantIds] = useWatch({ control, name: ["type", "plantIds"] });
+  const [type, plantIds, mixId] = useWatch({
+    control,
+    name: ["type", "plantIds", "mixId"]
+  });
   const { errors } = useFormState({ control });
   const source = prefillSources[type];
   const extraMeasurements = MEASUREMENTS_BY_TYPE[type].filter(
@@ -86,12 +101,7 @@ export function EntryFields({
       {(source || type === "climate") && (
         <Row wrap spread>
           <Caption>
-            {source
-              ? joinParts(
-                  `From ${formatDateTime(source.at, today)}`,
-                  source.waterKind && WATER_KINDS[source.waterKind]
-                )
-              : ""}
+            {source && describeSource(source, type === "water" && mixId !== null, today)}
           </Caption>
           {type === "climate" && <LiveVpd control={control} stage={stage} />}
         </Row>

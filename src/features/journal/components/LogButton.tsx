@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 
 import { FloatingButton } from "@/components/controls/FloatingButton";
 import { useDisclosure } from "@/components/useDisclosure";
+import type { LogTarget } from "@/domain/logEntry";
 
-import { QuickLogSheet, type LogTarget } from "./QuickLogSheet";
+import { QuickLogSheet } from "./QuickLogSheet";
 
 export function LogButton(target: LogTarget): ReactNode {
   const sheet = useDisclosure();

@@ -4,13 +4,18 @@ import { useFeedback } from "@/components/feedback/useFeedback";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { USER_EDIT, useSchemaForm } from "@/components/forms/useSchemaForm";
 import { QuerySheet } from "@/components/sheets/QuerySheet";
-import { prefillEntry } from "@/domain/entryPrefill";
+import { linkMix, MIX_PREFILL_FIELDS, prefillEntry } from "@/domain/entryPrefill";
 import { getEntryTitle } from "@/domain/entryText";
-import { createEntryDraft, type EntryType, type LogEntry } from "@/domain/logEntry";
+import {
+  createEntryDraft,
+  type EntryType,
+  type LogEntry,
+  type LogTarget
+} from "@/domain/logEntry";
 import { isActive } from "@/domain/plant";
 import { entrySchema } from "@/domain/validation/journal";
 import { usePhotoImport } from "@/features/vault/usePhotoImport";
-import { useNewId } from "@/state/hooks";
+import { useNewId, useToday } from "@/state/hooks";
 
 import {
   useDeleteEntryMutation,
@@ -21,24 +26,22 @@ import {
 import { EntryFields } from "./EntryFields";
 import { EntryOptions } from "./EntryOptions";
 import { EntryTypeField } from "./EntryTypeField";
-
-export interface LogTarget {
-  projectId: string;
-  /** Defaults to every active plant of the project. */
-  plantId?: string | null;
-  type?: EntryType;
-}
+import { LinkedMix } from "./LinkedMix";
 
 interface Props extends LogTarget {
+  type?: EntryType;
+  /** Defaults to today's newest mix that no entry references. */
+  mixId?: string | null;
   /** An existing entry to edit. */
   entry?: LogEntry;
   onClose: () => void;
 }
 
 export function QuickLogSheet(props: Props): ReactNode {
-  const query = useGetQuickLogContextQuery({ projectId: props.projectId });
+  const { projectId, entry, mixId = entry?.mixId, onClose } = props;
+  const query = useGetQuickLogContextQuery({ projectId, mixId, today: useToday() });
   return (
-    <QuerySheet title="Log" query={query} onClose={props.onClose}>
+    <QuerySheet title="Log" query={query} onClose={onClose}>
       {(context) => <QuickLogForm {...props} {...context} />}
     </QuerySheet>
   );
@@ -48,18 +51,19 @@ function QuickLogForm({
   project,
   plants,
   latestEntries,
-  plantId,
+  mix,
   type = "climate",
   entry,
-  onClose
+  onClose,
+  ...target
 }: Props & QuickLogContext): ReactNode {
   const newId = useNewId();
   const { showMessage } = useFeedback();
   const [saveEntry] = useSaveEntryMutation();
   const [deleteEntry] = useDeleteEntryMutation();
+
   const plantIds =
-    entry?.plantIds ??
-    (plantId ? [plantId] : plants.filter(isActive).map(({ id }) => id));
+    entry?.plantIds ?? target.plantIds ?? plants.filter(isActive).map(({ id }) => id);
   const selectablePlants = plants.filter(
     (plant) => isActive(plant) || plantIds.includes(plant.id)
   );
@@ -69,10 +73,21 @@ function QuickLogForm({
       { ...createEntryDraft(newId, project.id), type, plantIds },
       latestEntries
     );
-  const form = useSchemaForm(entrySchema, { ...draft, amountMode: "total" });
+  const form = useSchemaForm(entrySchema, {
+    ...(mix && !entry ? linkMix(draft, mix) : draft),
+    amountMode: "total"
+  });
+  const { control, getValues, setValue, getFieldState } = form;
   const photoImport = usePhotoImport((ids) =>
-    form.setValue("photoIds", [...form.getValues("photoIds"), ...ids], USER_EDIT)
+    setValue("photoIds", [...getValues("photoIds"), ...ids], USER_EDIT)
   );
+
+  function unlinkMix(): void {
+    setValue("mixId", null);
+    for (const name of MIX_PREFILL_FIELDS) {
+      if (!getFieldState(name).isDirty) setValue(name, draft[name]);
+    }
+  }
 
   return (
     <FormSheet
@@ -88,7 +103,8 @@ function QuickLogForm({
       }
       onClose={onClose}
     >
-      <EntryTypeField control={form.control} />
+      <EntryTypeField control={control} />
+      {mix && <LinkedMix control={control} mix={mix} onRemove={unlinkMix} />}
       <EntryFields
         form={form}
         project={project}

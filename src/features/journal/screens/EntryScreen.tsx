@@ -12,7 +12,9 @@ import { Text } from "@/components/Text";
 import { useDisclosure } from "@/components/useDisclosure";
 import { formatDateTime } from "@/domain/dateText";
 import { getEntryTitle, listEntryValues } from "@/domain/entryText";
+import { describeMixItems, getMixTitle } from "@/domain/lab/mix";
 import type { EntrySummary } from "@/domain/logEntry";
+import { joinParts } from "@/domain/text";
 import { PhotosCard } from "@/features/vault/components/PhotosCard";
 import { useStackNavigation, type RouteProps } from "@/routes";
 import { useToday, useUnits } from "@/state/hooks";
@@ -35,7 +37,8 @@ function EntryDetail({ entry }: { entry: EntrySummary }): ReactNode {
   const editSheet = useDisclosure();
   const { confirmDeletion } = useFeedback();
   const [deleteEntry] = useDeleteEntryMutation();
-  const values = listEntryValues(entry, useUnits());
+  const units = useUnits();
+  const values = listEntryValues(entry, units);
 
   function requestDeletion(): Promise<void> {
     return confirmDeletion({
@@ -70,6 +73,18 @@ function EntryDetail({ entry }: { entry: EntrySummary }): ReactNode {
         {entry.note !== "" && (
           <Card>
             <Text selectable>{entry.note}</Text>
+          </Card>
+        )}
+        {entry.mix && (
+          <Card
+            overline="What went in"
+            title={getMixTitle(entry.mix)}
+            subtitle={joinParts(
+              units.formatValue("volume", entry.mix.volumeL),
+              entry.mix.waterName
+            )}
+          >
+            <Text>{describeMixItems(entry.mix)}</Text>
           </Card>
         )}
         <Card title="Plants">

@@ -4,6 +4,7 @@ import { useFeedback } from "@/components/feedback/useFeedback";
 import { ActionMenu } from "@/components/sheets/ActionMenu";
 import { useDisclosure } from "@/components/useDisclosure";
 import type { Plant } from "@/domain/plant";
+import { ScheduleAssignmentSheet } from "@/features/lab/components/ScheduleAssignmentSheet";
 import { useStackNavigation } from "@/routes";
 
 import { useDeletePlantMutation } from "../queries";
@@ -13,6 +14,7 @@ export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
   const navigation = useStackNavigation();
   const { confirmDeletion } = useFeedback();
   const moveSheet = useDisclosure();
+  const scheduleSheet = useDisclosure();
   const [deletePlant] = useDeletePlantMutation();
   const { id, name, projectId } = plant;
 
@@ -25,6 +27,11 @@ export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
             icon: "pencil-outline",
             label: "Edit plant",
             onPress: () => navigation.navigate("PlantForm", { projectId, plant })
+          },
+          {
+            icon: "calendar-week-outline",
+            label: "Feeding schedule",
+            onPress: scheduleSheet.open
           },
           {
             icon: "swap-horizontal",
@@ -46,6 +53,13 @@ export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
           }
         ]}
       />
+      {scheduleSheet.isOpen && (
+        <ScheduleAssignmentSheet
+          kind="plants"
+          follower={plant}
+          onClose={scheduleSheet.close}
+        />
+      )}
       {moveSheet.isOpen && <MovePlantSheet plant={plant} onClose={moveSheet.close} />}
     </>
   );

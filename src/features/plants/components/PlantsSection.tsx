@@ -9,6 +9,7 @@ import { useDisclosure } from "@/components/useDisclosure";
 import { isActive, isFinished, type PlantSummary } from "@/domain/plant";
 import type { Project } from "@/domain/project";
 import { formatCount } from "@/domain/text";
+import { FeedCard } from "@/features/lab/components/FeedCard";
 import { useStackNavigation } from "@/routes";
 
 import { useListPlantsQuery } from "../queries";
@@ -48,6 +49,7 @@ function PlantList({
       <ListBody
         items={showsFinished ? [...currentPlants, ...finishedPlants] : currentPlants}
         renderItem={(plant) => <PlantCard plant={plant} />}
+        header={<FeedCard project={project} plants={activePlants} />}
         empty={
           <EmptyState
             icon="sprout-outline"

@@ -4,7 +4,6 @@ import { toOptions } from "@/components/controls/options";
 import { PillBar } from "@/components/controls/PillBar";
 import { QueryScreen } from "@/components/feedback/QueryView";
 import { Screen } from "@/components/layout/Screen";
-import { ScrollBody } from "@/components/layout/ScrollBody";
 import { listMilestones } from "@/domain/timeline";
 import { LogButton } from "@/features/journal/components/LogButton";
 import { Timeline } from "@/features/journal/components/Timeline";
@@ -12,9 +11,7 @@ import { ProblemsSection } from "@/features/problems/components/ProblemsSection"
 import type { RouteProps } from "@/routes";
 
 import { PlantMenu } from "../components/PlantMenu";
-import { PlantPhotosCard } from "../components/PlantPhotosCard";
-import { PlantStatusCard } from "../components/PlantStatusCard";
-import { StageHistory } from "../components/StageHistory";
+import { PlantOverview } from "../components/PlantOverview";
 import { useGetPlantQuery } from "../queries";
 
 const SECTIONS = { overview: "Overview", timeline: "Timeline", problems: "Problems" };
@@ -39,13 +36,7 @@ export function PlantScreen({ route }: RouteProps<"Plant">): ReactNode {
             />
           }
         >
-          {section === "overview" && (
-            <ScrollBody>
-              <PlantStatusCard plant={plant} />
-              <PlantPhotosCard plant={plant} />
-              <StageHistory plant={plant} />
-            </ScrollBody>
-          )}
+          {section === "overview" && <PlantOverview plant={plant} />}
           {section === "timeline" && (
             <Timeline
               projectId={plant.projectId}
@@ -56,7 +47,7 @@ export function PlantScreen({ route }: RouteProps<"Plant">): ReactNode {
           {section === "problems" && (
             <ProblemsSection projectId={plant.projectId} plantId={plant.id} />
           )}
-          <LogButton projectId={plant.projectId} plantId={plant.id} />
+          <LogButton projectId={plant.projectId} plantIds={[plant.id]} />
         </Screen>
       )}
     </QueryScreen>

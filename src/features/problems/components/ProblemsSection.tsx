@@ -16,7 +16,7 @@ export function ProblemsSection({
   const navigation = useStackNavigation();
   return (
     <RecordList
-      query={useListProblemsQuery({ projectId, plantId })}
+      items={useListProblemsQuery({ projectId, plantId })}
       getHeading={({ resolvedAt }) => (resolvedAt ? "Resolved" : "Open")}
       renderItem={(problem) => <ProblemCard problem={problem} />}
       empty={{
