@@ -42,7 +42,13 @@ const config: ExpoConfig = {
     }
   },
   plugins: [
+    // Mods run in reverse order, so these two see the other plugins' output.
+    "./plugins/withoutPushEntitlement",
     "./plugins/withoutSystemBackup",
+    [
+      "expo-notifications",
+      { icon: "./assets/notification-icon.png", color: BRAND_COLOR }
+    ],
     // Below API 29 the picker's camera requires the storage permission.
     ["expo-build-properties", { android: { minSdkVersion: 29 } }],
     ["expo-dev-client", { addGeneratedScheme: isDevelopmentBuild }],

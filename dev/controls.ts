@@ -30,6 +30,7 @@ export function createDevControls(device: DevDevice): DevControls {
     device,
     moveClock(time) {
       device.clock.setTime(time === null ? new Date() : new Date(time));
+      device.notifier.deliverDue(device.clock.getNow());
       device.lifecycle.emit("active");
     },
     loadDemoDiary: () => loadDemoDiary(device),

@@ -13,7 +13,8 @@ import type { Project } from "@/domain/project";
 import type { TabName } from "@/domain/settings";
 import type { PhotoFilter } from "@/storage/repositories/photos";
 
-export type ProjectSection = "plants" | "timeline" | "problems" | "setup";
+export type ProjectSection =
+  "plants" | "timeline" | "tasks" | "problems" | "setup" | "soil";
 
 /**
  * Every tab's stack holds every route, so any record opens in the current tab.
@@ -32,6 +33,10 @@ export type StackParams = {
   ProblemForm: { projectId: string; plantId?: string; problem?: Problem };
   Vault: Pick<PhotoFilter, "projectId" | "plantId">;
   PhotoViewer: { filter: PhotoFilter; photoId: string };
+  Today: undefined;
+  Task: { taskId: string };
+  SoilList: undefined;
+  SoilBatch: { batchId: string };
   LabHome: undefined;
   Mixer: { preset: Partial<MixerValues>; logTarget?: LogTarget };
   GeneticsHome: undefined;
@@ -42,6 +47,9 @@ export type StackParams = {
 };
 
 export type RouteName = keyof StackParams;
+export type StackRoute = {
+  [Name in RouteName]: { name: Name; params: StackParams[Name] };
+}[RouteName];
 export type TabParams = Record<TabName, NavigatorScreenParams<StackParams> | undefined>;
 export type RouteProps<Name extends RouteName> = NativeStackScreenProps<
   StackParams,

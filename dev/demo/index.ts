@@ -1,6 +1,7 @@
 import type { Device } from "@/device";
 import { createServices } from "@/services";
 
+import { addDemoCare } from "./care";
 import { createDemoContext } from "./context";
 import { addDemoGrows } from "./grows";
 import { addDemoJournal } from "./journal";
@@ -23,6 +24,7 @@ export async function loadDemoDiary(device: Device): Promise<void> {
   await storage.write(async (repositories) => {
     await addDemoJournal(repositories, context, grows);
     await addDemoLab(repositories, context, grows);
+    await addDemoCare(repositories, context, grows);
   });
   await addDemoPhotos(services, context, grows);
 }

@@ -5,6 +5,7 @@ import { toLocalDate } from "@/domain/calendar";
 import { formatTime } from "@/domain/dateText";
 
 import type { DevControls } from "../controls";
+import { PendingNotifications } from "./Notifications";
 import { PhoneControls } from "./PhoneControls";
 
 const CLOCK_STEPS = {
@@ -55,6 +56,7 @@ export function DevPanel({ controls }: { controls: DevControls }): ReactNode {
         <button onClick={() => controls.moveClock(null)}>Real time</button>
       </fieldset>
       <PhoneControls device={controls.device} />
+      <PendingNotifications notifier={controls.device.notifier} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactNode } from "rea
 import type { DevControls } from "../controls";
 import { AuthenticationPrompt } from "./AuthenticationPrompt";
 import { DevPanel } from "./DevPanel";
+import { DeliveredNotification } from "./Notifications";
 import "./styles.css";
 
 /** SQLite's browser build holds an exclusive lock on its files. */
@@ -42,6 +43,7 @@ export function DevShell({
       <main className="phone">
         {children}
         <AuthenticationPrompt authenticator={controls.device.authenticator} />
+        <DeliveredNotification notifier={controls.device.notifier} />
       </main>
       <aside className={isPanelOpen ? "panel open" : "panel"} aria-label="Dev panel">
         <DevPanel controls={controls} />

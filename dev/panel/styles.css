@@ -80,6 +80,14 @@
   font: inherit;
 }
 
+.system-notification {
+  position: absolute;
+  inset: 0 0 auto;
+  grid-template-columns: 1fr 44px;
+  padding: 8px;
+  box-shadow: 0 4px 16px #0006;
+}
+
 @media (max-width: 899px) {
   .phone {
     width: 100%;

@@ -4,6 +4,7 @@ import { ManualAuthenticator } from "./authenticator";
 import { AdjustableClock } from "./clock";
 import type { KeyValueStore } from "./keyValueStore";
 import { ManualLifecycle } from "./lifecycle";
+import { SimulatedNotifier } from "./notifier";
 import { createSecretStore } from "./secrets";
 import { Toggles } from "./toggles";
 
@@ -11,6 +12,7 @@ export interface StandIns extends Pick<Device, "screenPrivacy" | "secrets"> {
   authenticator: ManualAuthenticator;
   clock: AdjustableClock;
   lifecycle: ManualLifecycle;
+  notifier: SimulatedNotifier;
   toggles: Toggles;
 }
 
@@ -21,6 +23,7 @@ export function createStandIns(store: KeyValueStore): StandIns {
     authenticator: new ManualAuthenticator(toggles),
     clock: new AdjustableClock(store),
     lifecycle: new ManualLifecycle(),
+    notifier: new SimulatedNotifier(store, toggles),
     screenPrivacy: { hideFromAppSwitcher: async () => undefined },
     secrets: createSecretStore(store, toggles),
     toggles

@@ -4,7 +4,8 @@ export const TOGGLE_LABELS = {
   noBiometrics: "No biometrics enrolled",
   noScreenLock: "No screen lock",
   secretStoreFails: "Secure storage throws",
-  cameraDenied: "Camera denied"
+  cameraDenied: "Camera denied",
+  notificationsDenied: "Notifications denied"
 };
 
 export type ToggleName = keyof typeof TOGGLE_LABELS;

@@ -56,6 +56,18 @@ export class AppDriver {
     await chooser.setFiles(files);
   }
 
+  listNotificationTimes(): Promise<string[]> {
+    return this.page.evaluate(() =>
+      window.cloche.device.notifier.pending.map(({ at }) => at)
+    );
+  }
+
+  async waitForNotification(at: string): Promise<void> {
+    await expect
+      .poll(() => this.listNotificationTimes())
+      .toContain(new Date(at).toISOString());
+  }
+
   listFiles(directory: string): Promise<string[]> {
     return this.page.evaluate(
       async (path) => (await window.cloche.device.files.listFiles(path)).sort(),

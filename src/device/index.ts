@@ -2,6 +2,7 @@ import type { DatabaseDriver } from "./database";
 import type { FileCache, FileStore } from "./files";
 import type { ImageEncoder, ImagePicker } from "./images";
 import type { Locator } from "./location";
+import type { Notifier } from "./notifications";
 import type { Authenticator, ScreenPrivacy, SecretStore } from "./security";
 import type { Clock, Lifecycle, Random } from "./system";
 
@@ -16,6 +17,7 @@ export interface Device {
   imagePicker: ImagePicker;
   lifecycle: Lifecycle;
   locator: Locator;
+  notifier: Notifier;
   random: Random;
   screenPrivacy: ScreenPrivacy;
   secrets: SecretStore;

@@ -10,6 +10,8 @@ export interface Lifecycle {
   /** Returns a function that removes `listener`. */
   subscribe(listener: (activity: AppActivity) => void): () => void;
   hideSplashScreen(): void;
+  /** Opens the app's page in the system settings. */
+  openSystemSettings(): void;
 }
 
 export interface Random {

@@ -49,3 +49,12 @@ export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
 export function getDayStart(date: LocalDate): Instant {
   return parseLocalDate(date).toISOString();
 }
+
+/** Returns the first instant after `after` at which the local time is `time`. */
+export function findNextTime(after: Instant, time: TimeOfDay): Instant {
+  const date = toLocalDate(after);
+  const sameDay = combineDateAndTime(date, time).toISOString();
+  return sameDay > after
+    ? sameDay
+    : combineDateAndTime(addCalendarDays(date, 1), time).toISOString();
+}

@@ -38,3 +38,9 @@ export function splitIntoChunks<Item>(
     items.slice(index * chunkSize, (index + 1) * chunkSize)
   );
 }
+
+export function indexById<Item extends { id: string }>(
+  items: readonly Item[]
+): Map<string | null, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}

@@ -87,6 +87,7 @@ const DEFINITIONS = {
   liquidStock: { label: "ml", decimals: 0, min: 0, max: 1_000_000 },
   dryStock: { label: "g", decimals: 0, min: 0, max: 1_000_000 },
   strength: { label: "mS/cm per ml/L", decimals: 3, min: 0, max: 10 },
+  days: { label: "days", decimals: 0, min: 1, max: 730 },
   weeks: { label: "weeks", decimals: 0, min: 1, max: 52 },
   plantCount: { label: "", decimals: 0, min: 1, max: 100 }
 } satisfies Record<string, QuantityDefinition>;

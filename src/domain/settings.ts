@@ -1,4 +1,5 @@
 import { DEFAULT_LOCK_SETTINGS, type LockSettings } from "./lock";
+import type { QuietHours } from "./reminders/quietHours";
 
 export const TEMPERATURE_UNITS = { celsius: "°C", fahrenheit: "°F" };
 export const VOLUME_UNITS = { litres: "Litres", gallons: "US gallons" };
@@ -15,6 +16,7 @@ export interface UnitSettings {
 
 export interface Settings extends UnitSettings, LockSettings {
   themeMode: keyof typeof THEME_MODES;
+  quietHours: QuietHours;
   lastTab: TabName;
 }
 
@@ -24,5 +26,6 @@ export const DEFAULT_SETTINGS: Settings = {
   volumeUnit: "litres",
   ecScale: "ms",
   themeMode: "system",
+  quietHours: { start: { hours: 22, minutes: 0 }, end: { hours: 7, minutes: 0 } },
   lastTab: "Grows"
 };

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { NavigationContainer } from "@react-navigation/native";
-import { useMemo, type ReactNode } from "react";
+import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -15,6 +15,7 @@ import { FONTS, PILL_RADIUS, TAB_BAR_HEIGHT } from "@/theme/tokens";
 
 import { TABS } from "./tabs";
 import { TabStack } from "./TabStack";
+import { useNotificationTaps } from "./useNotificationTaps";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -26,8 +27,17 @@ export function AppNavigator(): ReactNode {
   const lastTab = useSetting("lastTab");
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
 
+  const navigator = useNavigationContainerRef<TabParams>();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationTaps(navigator, isReady);
+
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigator}
+      onReady={() => setIsReady(true)}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Tabs.Navigator
         initialRouteName={lastTab}
         screenListeners={({ route }) => ({

@@ -17,6 +17,10 @@ import { ProblemScreen } from "@/features/problems/screens/ProblemScreen";
 import { MoreScreen } from "@/features/settings/screens/MoreScreen";
 import { PrivacyScreen } from "@/features/settings/screens/PrivacyScreen";
 import { SettingsScreen } from "@/features/settings/screens/SettingsScreen";
+import { SoilBatchScreen } from "@/features/soil/screens/SoilBatchScreen";
+import { SoilListScreen } from "@/features/soil/screens/SoilListScreen";
+import { TaskScreen } from "@/features/tasks/screens/TaskScreen";
+import { TodayScreen } from "@/features/today/screens/TodayScreen";
 import { PhotoViewerScreen } from "@/features/vault/screens/PhotoViewerScreen";
 import { VaultScreen } from "@/features/vault/screens/VaultScreen";
 import type { RouteName, RouteProps } from "@/routes";
@@ -37,6 +41,10 @@ export const SCREEN_GETTERS: {
   ProblemForm: () => ProblemFormScreen,
   Vault: () => VaultScreen,
   PhotoViewer: () => PhotoViewerScreen,
+  Today: () => TodayScreen,
+  Task: () => TaskScreen,
+  SoilList: () => SoilListScreen,
+  SoilBatch: () => SoilBatchScreen,
   LabHome: () => LabScreen,
   Mixer: () => MixerScreen,
   GeneticsHome: () => GeneticsScreen,

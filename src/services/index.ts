@@ -3,6 +3,7 @@ import type { DiaryStorage } from "@/storage/diaryStorage";
 import { SqliteStorage } from "@/storage/sqliteStorage";
 
 import { AppLock } from "./lock/appLock";
+import { NotificationReconciler } from "./reminders/reconciler";
 import { Vault } from "./vault/vault";
 
 /** The dependencies that endpoints and thunks receive. */
@@ -11,6 +12,7 @@ export interface Services {
   storage: DiaryStorage;
   vault: Vault;
   lock: AppLock;
+  reconciler: NotificationReconciler;
 }
 
 export function createServices(device: Device): Services {
@@ -19,6 +21,7 @@ export function createServices(device: Device): Services {
     device,
     storage,
     vault: new Vault(device, storage),
-    lock: new AppLock(device, storage)
+    lock: new AppLock(device, storage),
+    reconciler: new NotificationReconciler(device, storage)
   };
 }

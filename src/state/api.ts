@@ -10,6 +10,8 @@ export const ALL_TAGS = [
   "Photo",
   "Lab",
   "Mix",
+  "Task",
+  "Soil",
   "Device"
 ] as const;
 export type Tag = (typeof ALL_TAGS)[number];

@@ -3,7 +3,7 @@ import { createContext, use, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import type { Device } from "@/device";
-import type { LocalDate } from "@/domain/calendar";
+import type { Instant, LocalDate } from "@/domain/calendar";
 import type { Settings } from "@/domain/settings";
 import { createUnits, type Units } from "@/domain/units";
 import type { Services } from "@/services";
@@ -34,6 +34,11 @@ export function useNewId(): string {
 
 export function useToday(): LocalDate {
   return useAppSelector((state) => state.clock.today);
+}
+
+/** The current time, to the minute. */
+export function useNow(): Instant {
+  return useAppSelector((state) => state.clock.now);
 }
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {

@@ -1,4 +1,5 @@
 import {
+  createAction,
   createListenerMiddleware,
   isAnyOf,
   isFulfilled,
@@ -11,9 +12,12 @@ import { sweepTemporaryFiles } from "@/services/vault/importPhotos";
 
 import { api } from "./api";
 import { openDiary } from "./diarySlice";
+import { setReconcileResult } from "./notificationsSlice";
 
 /** Lets the screen that an action refreshes finish its reads and render first. */
 const MAINTENANCE_DELAY_MS = 300;
+
+export const enterForeground = createAction("app/enterForeground");
 
 function isCompletedMutation(action: UnknownAction): action is UnknownAction {
   return (
@@ -44,11 +48,16 @@ export function createMaintenanceMiddleware(services: Services): Middleware {
   });
 
   startListening({
-    matcher: isAnyOf(isDiaryOpened, isCompletedMutation),
-    async effect(_action, { cancelActiveListeners, delay }) {
+    matcher: isAnyOf(isDiaryOpened, isCompletedMutation, enterForeground),
+    async effect(_action, { cancelActiveListeners, delay, dispatch }) {
       cancelActiveListeners();
       await delay(MAINTENANCE_DELAY_MS);
-      await services.vault.purgeDeletedPhotos();
+      await Promise.all([
+        services.reconciler
+          .reconcile()
+          .then((result) => dispatch(setReconcileResult(result))),
+        services.vault.purgeDeletedPhotos()
+      ]);
     }
   });
 

@@ -5,6 +5,7 @@ import type { Services } from "@/services";
 import { api } from "./api";
 import { setTime } from "./clockSlice";
 import { openDiary } from "./diarySlice";
+import { enterForeground } from "./maintenance";
 import type { AppDispatch } from "./store";
 
 /** Opens the diary and connects the store to the device's events. Returns a stop function. */
@@ -30,6 +31,7 @@ export function startApp({ device, lock }: Services, dispatch: AppDispatch): () 
     lock.handleActivityChange(activity);
     if (activity !== "active") return;
     updateTime();
+    dispatch(enterForeground());
     dispatch(api.util.invalidateTags(["Device"]));
   });
 

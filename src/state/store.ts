@@ -12,8 +12,9 @@ import { api } from "./api";
 import { clockSlice } from "./clockSlice";
 import { diarySlice } from "./diarySlice";
 import { createMaintenanceMiddleware } from "./maintenance";
+import { notificationsSlice } from "./notificationsSlice";
 
-const reducer = combineSlices(api, clockSlice, diarySlice);
+const reducer = combineSlices(api, clockSlice, diarySlice, notificationsSlice);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;

@@ -18,6 +18,8 @@ const ALLOWED_PERMISSIONS = [
   "ACCESS_NETWORK_STATE", // Grants no network access; libraries throw without it.
   "CAMERA",
   "DETECT_SCREEN_CAPTURE", // expo-screen-capture crashes on Android 14 without it.
+  "POST_NOTIFICATIONS",
+  "RECEIVE_BOOT_COMPLETED", // Restores scheduled reminders after a restart.
   "USE_BIOMETRIC",
   "USE_FINGERPRINT",
   "VIBRATE"

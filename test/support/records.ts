@@ -5,7 +5,9 @@ import type { Nutrient } from "@/domain/lab/nutrient";
 import { createEntryDraft, type LogEntry } from "@/domain/logEntry";
 import { createPlant, type Plant, type Stage } from "@/domain/plant";
 import { createProject, type Project } from "@/domain/project";
+import type { SoilBatch } from "@/domain/soilBatch";
 import { replaceStageHistory } from "@/domain/stageHistory";
+import type { Task } from "@/domain/task";
 
 export function buildProject(overrides: Partial<Project> = {}): Project {
   return { ...createProject("tent", "2026-12-01"), name: "Tent", ...overrides };
@@ -72,5 +74,32 @@ export function buildMix(
     at: "2027-01-07T10:00:00.000Z",
     measuredPh: null,
     measuredEc: null
+  };
+}
+
+export function buildTask(overrides: Partial<Task> = {}): Task {
+  return {
+    id: "task",
+    projectId: "tent",
+    plantId: null,
+    kind: "task",
+    title: "Inspect",
+    dueDate: "2027-01-10",
+    repeatDays: null,
+    snoozedUntil: null,
+    ...overrides
+  };
+}
+
+export function buildSoilBatch(overrides: Partial<SoilBatch> = {}): SoilBatch {
+  return {
+    id: "soil",
+    name: "Spring mix",
+    recipe: "",
+    mixedDate: "2027-01-01",
+    cureDays: 30,
+    usedInProjectId: null,
+    acknowledgedDate: null,
+    ...overrides
   };
 }

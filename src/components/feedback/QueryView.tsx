@@ -5,13 +5,7 @@ import { usePalette } from "@/theme/styles";
 
 import { Screen } from "../layout/Screen";
 import { EmptyState } from "./EmptyState";
-
-/** The part of an RTK Query result that is rendered. Null `data` is a deleted record. */
-export interface QueryState<Data> {
-  data?: Data | null;
-  isError: boolean;
-  refetch: () => unknown;
-}
+import type { QueryState } from "./queryState";
 
 interface Props<Data> {
   query: QueryState<Data>;

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 
 import { Button, type Action } from "../controls/Button";
 import { EmptyState, type EmptyStateProps } from "../feedback/EmptyState";
-import { QueryView, type QueryState } from "../feedback/QueryView";
+import type { QueryState } from "../feedback/queryState";
+import { QueryView } from "../feedback/QueryView";
 import { ListBody } from "./ListBody";
 
 interface Props<Item> {
@@ -12,6 +13,8 @@ interface Props<Item> {
   getHeading?: (item: Item) => string;
   empty: Omit<EmptyStateProps, "action">;
   addAction: Action;
+  /** Shown above a non-empty list. */
+  notice?: ReactNode;
 }
 
 /** A list whose `addAction` is in the empty state, or else above the rows. */
@@ -19,6 +22,7 @@ export function RecordList<Item extends { id: string }>({
   items,
   empty,
   addAction,
+  notice,
   ...listProps
 }: Props<Item>): ReactNode {
   function renderList(records: Item[]): ReactNode {
@@ -27,7 +31,12 @@ export function RecordList<Item extends { id: string }>({
         {...listProps}
         items={records}
         header={
-          records.length > 0 && <Button variant="outlined" icon="plus" {...addAction} />
+          records.length > 0 && (
+            <>
+              {notice}
+              <Button variant="outlined" icon="plus" {...addAction} />
+            </>
+          )
         }
         empty={<EmptyState {...empty} action={addAction} />}
       />

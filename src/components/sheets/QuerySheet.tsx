@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
-import { QueryView, type QueryState } from "../feedback/QueryView";
+import type { QueryState } from "../feedback/queryState";
+import { QueryView } from "../feedback/QueryView";
 import { Sheet } from "./Sheet";
 
 interface Props<Data> {

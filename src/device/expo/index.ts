@@ -6,6 +6,7 @@ import { cache, createFileStore } from "./files";
 import { imageEncoder } from "./imageEncoder";
 import { imagePicker } from "./imagePicker";
 import { locator } from "./location";
+import { notifier } from "./notifications";
 import { preparePrivateDirectory } from "./privateDirectory";
 import { authenticator, screenPrivacy, secrets } from "./security";
 import { clock, lifecycle, random } from "./system";
@@ -23,6 +24,7 @@ export function createExpoDevice(): Device {
     imagePicker,
     lifecycle,
     locator,
+    notifier,
     random,
     screenPrivacy,
     secrets

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { hide } from "expo-splash-screen";
-import { AppState } from "react-native";
+import { AppState, Linking } from "react-native";
 
 import type { Clock, Lifecycle, Random } from "../system";
 
@@ -18,5 +18,6 @@ export const lifecycle: Lifecycle = {
     );
     return () => subscription.remove();
   },
-  hideSplashScreen: () => hide()
+  hideSplashScreen: () => hide(),
+  openSystemSettings: () => void Linking.openSettings()
 };

@@ -1,3 +1,33 @@
+CREATE TABLE `notifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`at` text NOT NULL,
+	`targets` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `soil_batches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`recipe` text NOT NULL,
+	`mixed_date` text NOT NULL,
+	`cure_days` integer NOT NULL,
+	`used_in_project_id` text,
+	`acknowledged_date` text,
+	FOREIGN KEY (`used_in_project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE TABLE `tasks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text,
+	`plant_id` text,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`due_date` text NOT NULL,
+	`repeat_days` integer,
+	`snoozed_until` text,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`plant_id`) REFERENCES `plants`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `equipment` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,

@@ -2,6 +2,7 @@ import { drizzle } from "drizzle-orm/sqlite-proxy";
 
 import type { SqlConnection } from "@/device/database";
 
+import { SoilBatchRepository, TaskRepository } from "./care";
 import { EntryRepository } from "./entries";
 import { EquipmentRepository } from "./equipment";
 import {
@@ -11,6 +12,7 @@ import {
   WaterProfileRepository
 } from "./labCatalog";
 import { MixRepository } from "./mixes";
+import { NotificationRepository } from "./notifications";
 import { PhotoRepository } from "./photos";
 import { PlantRepository } from "./plants";
 import { ProblemRepository } from "./problems";
@@ -22,6 +24,7 @@ export interface Repositories {
   entries: EntryRepository;
   equipment: EquipmentRepository;
   mixes: MixRepository;
+  notifications: NotificationRepository;
   nutrients: NutrientRepository;
   photos: PhotoRepository;
   plants: PlantRepository;
@@ -30,7 +33,9 @@ export interface Repositories {
   recipes: RecipeRepository;
   schedules: ScheduleRepository;
   settings: SettingsRepository;
+  soilBatches: SoilBatchRepository;
   strains: StrainRepository;
+  tasks: TaskRepository;
   waterProfiles: WaterProfileRepository;
 }
 
@@ -47,6 +52,7 @@ export function createRepositories(connection: SqlConnection): Repositories {
     entries: new EntryRepository(orm),
     equipment: new EquipmentRepository(orm),
     mixes: new MixRepository(orm),
+    notifications: new NotificationRepository(orm),
     nutrients: new NutrientRepository(orm),
     photos: new PhotoRepository(orm),
     plants: new PlantRepository(orm),
@@ -55,7 +61,9 @@ export function createRepositories(connection: SqlConnection): Repositories {
     recipes: new RecipeRepository(orm),
     schedules: new ScheduleRepository(orm),
     settings: new SettingsRepository(orm),
+    soilBatches: new SoilBatchRepository(orm),
     strains: new StrainRepository(orm),
+    tasks: new TaskRepository(orm),
     waterProfiles: new WaterProfileRepository(orm)
   };
 }

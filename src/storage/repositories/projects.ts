@@ -4,8 +4,10 @@ import {
   desc,
   eq,
   getTableColumns,
+  inArray,
   isNull,
   ne,
+  or,
   type SQL
 } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
@@ -13,6 +15,7 @@ import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 import type { Instant } from "@/domain/calendar";
 import type { Project, ProjectSummary } from "@/domain/project";
 
+import { tasks } from "../schema/care";
 import { equipment, plants, projects } from "../schema/grows";
 import { entries, entryPlants } from "../schema/journal";
 import { photos } from "../schema/photos";
@@ -26,6 +29,7 @@ export interface ProjectContents {
   equipmentCount: number;
   entryCount: number;
   problemCount: number;
+  taskCount: number;
   photoCount: number;
   /** Plants now in another project that have entries in this one. */
   movedPlantCount: number;
@@ -45,6 +49,10 @@ export class ProjectRepository extends RecordRepository<Project> {
     return this.selectSummaries(eq(projects.archived, archived));
   }
 
+  listSummariesById(ids: string[]): Promise<ProjectSummary[]> {
+    return this.selectSummaries(inArray(projects.id, ids));
+  }
+
   async findSummary(id: string): Promise<ProjectSummary | null> {
     const [summary] = await this.selectSummaries(eq(projects.id, id));
     return summary ?? null;
@@ -55,6 +63,10 @@ export class ProjectRepository extends RecordRepository<Project> {
   }
 
   async countContents(id: string): Promise<ProjectContents> {
+    const plantIds = this.orm
+      .select({ id: plants.id })
+      .from(plants)
+      .where(eq(plants.projectId, id));
     const [moved] = await this.orm
       .select({ count: countDistinct(plants.id) })
       .from(entries)
@@ -66,6 +78,10 @@ export class ProjectRepository extends RecordRepository<Project> {
       equipmentCount: await this.orm.$count(equipment, eq(equipment.projectId, id)),
       entryCount: await this.orm.$count(entries, eq(entries.projectId, id)),
       problemCount: await this.orm.$count(problems, eq(problems.projectId, id)),
+      taskCount: await this.orm.$count(
+        tasks,
+        or(eq(tasks.projectId, id), inArray(tasks.plantId, plantIds))
+      ),
       photoCount: await this.orm.$count(photos, eq(photos.projectId, id)),
       movedPlantCount: moved?.count ?? 0
     };

@@ -21,6 +21,7 @@ function describeDeletion({
   equipmentCount,
   problemCount,
   photoCount,
+  taskCount,
   movedPlantCount
 }: ProjectContents): string {
   const contents = [
@@ -28,6 +29,7 @@ function describeDeletion({
     formatCount(entryCount, "journal entry", "journal entries"),
     formatCount(photoCount, "photo"),
     formatCount(problemCount, "problem"),
+    formatCount(taskCount, "task"),
     formatCount(equipmentCount, "setup item")
   ];
   const movedWarning =

@@ -7,6 +7,8 @@ import { QueryView } from "@/components/feedback/QueryView";
 import { ListBody } from "@/components/layout/ListBody";
 import { Screen } from "@/components/layout/Screen";
 import { formatLongDate } from "@/domain/dateText";
+import { TodayCard } from "@/features/today/components/TodayCard";
+import { useReminders } from "@/features/today/useReminders";
 import type { RouteProps } from "@/routes";
 import { useToday } from "@/state/hooks";
 
@@ -16,6 +18,7 @@ import { useListProjectOverviewsQuery } from "../queries";
 export function ProjectListScreen({ navigation }: RouteProps<"ProjectList">): ReactNode {
   const today = useToday();
   const query = useListProjectOverviewsQuery({ archived: false });
+  const { dueReminders } = useReminders();
   const openForm = (): void => navigation.navigate("ProjectForm", {});
 
   return (
@@ -29,6 +32,7 @@ export function ProjectListScreen({ navigation }: RouteProps<"ProjectList">): Re
         {({ overviews, archivedCount }) => (
           <ListBody
             items={overviews}
+            header={dueReminders.length > 0 && <TodayCard dueReminders={dueReminders} />}
             renderItem={(project) => <ProjectCard project={project} />}
             empty={
               <EmptyState

@@ -11,6 +11,8 @@ import { LogButton } from "@/features/journal/components/LogButton";
 import { ProjectTimeline } from "@/features/journal/components/ProjectTimeline";
 import { PlantsSection } from "@/features/plants/components/PlantsSection";
 import { ProblemsSection } from "@/features/problems/components/ProblemsSection";
+import { SoilSection } from "@/features/soil/components/SoilSection";
+import { TasksSection } from "@/features/tasks/components/TasksSection";
 import type { ProjectSection, RouteProps } from "@/routes";
 import { useToday } from "@/state/hooks";
 
@@ -22,8 +24,10 @@ import { useGetProjectQuery } from "../queries";
 const SECTIONS: Record<ProjectSection, string> = {
   plants: "Plants",
   timeline: "Timeline",
+  tasks: "Tasks",
   problems: "Problems",
-  setup: "Setup"
+  setup: "Setup",
+  soil: "Soil"
 };
 
 const MIN_WIDTH_FOR_VPD_TILE = 360;
@@ -63,6 +67,8 @@ export function ProjectScreen({ navigation, route }: RouteProps<"Project">): Rea
           {section === "timeline" && <ProjectTimeline project={project} />}
           {section === "problems" && <ProblemsSection projectId={projectId} />}
           {section === "setup" && <SetupSection projectId={projectId} />}
+          {section === "tasks" && <TasksSection projectId={projectId} />}
+          {section === "soil" && <SoilSection projectId={projectId} />}
           <LogButton projectId={projectId} />
         </Screen>
       )}

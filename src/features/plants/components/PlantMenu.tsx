@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useFeedback } from "@/components/feedback/useFeedback";
-import { ActionMenu } from "@/components/sheets/ActionMenu";
+import { RecordMenu } from "@/components/sheets/RecordMenu";
 import { useDisclosure } from "@/components/useDisclosure";
 import type { Plant } from "@/domain/plant";
 import { ScheduleAssignmentSheet } from "@/features/lab/components/ScheduleAssignmentSheet";
@@ -12,7 +11,6 @@ import { MovePlantSheet } from "./MovePlantSheet";
 
 export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
   const navigation = useStackNavigation();
-  const { confirmDeletion } = useFeedback();
   const moveSheet = useDisclosure();
   const scheduleSheet = useDisclosure();
   const [deletePlant] = useDeletePlantMutation();
@@ -20,14 +18,10 @@ export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
 
   return (
     <>
-      <ActionMenu
-        title={name}
+      <RecordMenu
+        noun="plant"
+        onEdit={() => navigation.navigate("PlantForm", { projectId, plant })}
         actions={[
-          {
-            icon: "pencil-outline",
-            label: "Edit plant",
-            onPress: () => navigation.navigate("PlantForm", { projectId, plant })
-          },
           {
             icon: "calendar-week-outline",
             label: "Feeding schedule",
@@ -37,21 +31,14 @@ export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
             icon: "swap-horizontal",
             label: "Move to another grow",
             onPress: moveSheet.open
-          },
-          {
-            icon: "trash-can-outline",
-            label: "Delete plant",
-            destructive: true,
-            onPress: () =>
-              confirmDeletion({
-                name,
-                message:
-                  "Entries that are only about this plant go with it. Shared entries stay with the other plants.",
-                deleteRecord: () => deletePlant(id),
-                onDeleted: navigation.goBack
-              })
           }
         ]}
+        deletion={{
+          name,
+          message:
+            "Its tasks, and the entries and photos that are only about this plant, go with it. Shared entries stay with the other plants.",
+          deleteRecord: () => deletePlant(id)
+        }}
       />
       {scheduleSheet.isOpen && (
         <ScheduleAssignmentSheet

@@ -8,13 +8,19 @@ import { listMilestones } from "@/domain/timeline";
 import { LogButton } from "@/features/journal/components/LogButton";
 import { Timeline } from "@/features/journal/components/Timeline";
 import { ProblemsSection } from "@/features/problems/components/ProblemsSection";
+import { TasksSection } from "@/features/tasks/components/TasksSection";
 import type { RouteProps } from "@/routes";
 
 import { PlantMenu } from "../components/PlantMenu";
 import { PlantOverview } from "../components/PlantOverview";
 import { useGetPlantQuery } from "../queries";
 
-const SECTIONS = { overview: "Overview", timeline: "Timeline", problems: "Problems" };
+const SECTIONS = {
+  overview: "Overview",
+  timeline: "Timeline",
+  tasks: "Tasks",
+  problems: "Problems"
+};
 
 export function PlantScreen({ route }: RouteProps<"Plant">): ReactNode {
   const query = useGetPlantQuery(route.params.plantId);
@@ -46,6 +52,9 @@ export function PlantScreen({ route }: RouteProps<"Plant">): ReactNode {
           )}
           {section === "problems" && (
             <ProblemsSection projectId={plant.projectId} plantId={plant.id} />
+          )}
+          {section === "tasks" && (
+            <TasksSection projectId={plant.projectId} plantId={plant.id} />
           )}
           <LogButton projectId={plant.projectId} plantIds={[plant.id]} />
         </Screen>

@@ -7,7 +7,7 @@ import { useFeedback } from "@/components/feedback/useFeedback";
 import { Card } from "@/components/layout/Card";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { ActionMenu, type MenuAction } from "@/components/sheets/ActionMenu";
+import { RecordMenu } from "@/components/sheets/RecordMenu";
 import { Text } from "@/components/Text";
 import { describePlantNames } from "@/domain/entryText";
 import { PROBLEM_CATEGORIES, type ProblemSummary } from "@/domain/problem";
@@ -35,7 +35,7 @@ function ProblemDetail({ problem }: { problem: ProblemSummary }): ReactNode {
   const navigation = useStackNavigation();
   const today = useToday();
   const { clock } = useDevice();
-  const { confirmDeletion, runMutation, showMessage } = useFeedback();
+  const { runMutation, showMessage } = useFeedback();
   const [setResolved] = useSetProblemResolvedMutation();
   const [deleteProblem] = useDeleteProblemMutation();
   const { id, title, projectId, resolvedAt } = problem;
@@ -50,31 +50,21 @@ function ProblemDetail({ problem }: { problem: ProblemSummary }): ReactNode {
     );
   }
 
-  const actions: MenuAction[] = [
-    {
-      icon: "pencil-outline",
-      label: "Edit problem",
-      onPress: () => navigation.navigate("ProblemForm", { projectId, problem })
-    },
-    {
-      icon: "trash-can-outline",
-      label: "Delete problem",
-      destructive: true,
-      onPress: () =>
-        confirmDeletion({
-          name: title,
-          message: "Its photos go with it.",
-          deleteRecord: () => deleteProblem(id),
-          onDeleted: navigation.goBack
-        })
-    }
-  ];
-
   return (
     <Screen
       overline={PROBLEM_CATEGORIES[problem.category]}
       title={title}
-      actions={<ActionMenu title={title} actions={actions} />}
+      actions={
+        <RecordMenu
+          noun="problem"
+          onEdit={() => navigation.navigate("ProblemForm", { projectId, problem })}
+          deletion={{
+            name: title,
+            message: "Its photos go with it.",
+            deleteRecord: () => deleteProblem(id)
+          }}
+        />
+      }
     >
       <ScrollBody>
         <Card

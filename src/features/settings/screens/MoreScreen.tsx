@@ -13,17 +13,29 @@ export function MoreScreen({ navigation }: RouteProps<"MoreHome">): ReactNode {
       <ScrollBody>
         <Card title="Your diary">
           <ListRow
+            icon="calendar-check-outline"
+            title="Today and ahead"
+            subtitle="Everything that is due"
+            onPress={() => navigation.navigate("Today")}
+          />
+          <ListRow
             icon="image-multiple-outline"
             title="Photo vault"
             subtitle="Hidden from your gallery"
             onPress={() => navigation.navigate("Vault", {})}
+          />
+          <ListRow
+            icon="shovel"
+            title="Soil batches"
+            subtitle="Home mixes and their curing time"
+            onPress={() => navigation.navigate("SoilList")}
           />
         </Card>
         <Card title="This phone">
           <ListRow
             icon="cog-outline"
             title="Settings"
-            subtitle="Lock, units and theme"
+            subtitle="Lock, units, reminders and theme"
             onPress={() => navigation.navigate("Settings")}
           />
           <ListRow

@@ -11,7 +11,9 @@ import {
   VOLUME_UNITS
 } from "@/domain/settings";
 import { LockSettingsCard } from "@/features/lock/components/LockSettingsCard";
+import { NotificationBanner } from "@/features/today/components/NotificationBanner";
 
+import { QuietHoursField } from "../components/QuietHoursField";
 import { SettingChoice } from "../components/SettingChoice";
 
 export function SettingsScreen(): ReactNode {
@@ -37,6 +39,10 @@ export function SettingsScreen(): ReactNode {
             hint="Your meter's manual names its ppm scale."
             options={toOptions(EC_SCALES)}
           />
+        </Card>
+        <Card title="Reminders">
+          <NotificationBanner />
+          <QuietHoursField />
         </Card>
         <Card title="Appearance">
           <SettingChoice

@@ -1,0 +1,12 @@
+import { listReminders } from "@/services/reminders/sources";
+import { api } from "@/state/api";
+import { defineRead } from "@/state/endpoints";
+
+export const { useListRemindersQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    // "Device" reruns it on foreground, when the time zone may have changed.
+    listReminders: build.query(
+      defineRead(["Task", "Soil", "Project", "Plant", "Entry", "Device"], listReminders)
+    )
+  })
+});

@@ -1,0 +1,24 @@
+import type { IconName } from "@/components/Icon";
+import type { ReminderKind } from "@/domain/reminders/reminder";
+import type { StackRoute } from "@/routes";
+
+interface ReminderPresentation {
+  icon: IconName;
+  /** The screen of the record behind the reminder. */
+  getRoute: (id: string) => StackRoute;
+}
+
+export const REMINDER_KINDS: Record<ReminderKind, ReminderPresentation> = {
+  task: {
+    icon: "checkbox-marked-circle-outline",
+    getRoute: (taskId) => ({ name: "Task", params: { taskId } })
+  },
+  watering: {
+    icon: "water-outline",
+    getRoute: (taskId) => ({ name: "Task", params: { taskId } })
+  },
+  soil: {
+    icon: "shovel",
+    getRoute: (batchId) => ({ name: "SoilBatch", params: { batchId } })
+  }
+};
