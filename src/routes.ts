@@ -40,6 +40,8 @@ export type StackParams = {
   LabHome: undefined;
   Mixer: { preset: Partial<MixerValues>; logTarget?: LogTarget };
   GeneticsHome: undefined;
+  Strain: { strainId: string };
+  Pollination: { pollinationId: string };
   HarvestHome: undefined;
   MoreHome: undefined;
   Settings: undefined;

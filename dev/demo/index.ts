@@ -1,6 +1,7 @@
 import type { Device } from "@/device";
 import { createServices } from "@/services";
 
+import { addDemoBreeding } from "./breeding";
 import { addDemoCare } from "./care";
 import { createDemoContext } from "./context";
 import { addDemoGrows } from "./grows";
@@ -24,6 +25,7 @@ export async function loadDemoDiary(device: Device): Promise<void> {
   await storage.write(async (repositories) => {
     await addDemoJournal(repositories, context, grows);
     await addDemoLab(repositories, context, grows);
+    await addDemoBreeding(repositories, context, strains, grows);
     await addDemoCare(repositories, context, grows);
   });
   await addDemoPhotos(services, context, grows);

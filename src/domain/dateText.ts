@@ -1,4 +1,5 @@
 import { format } from "date-fns/format";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 
 import {
   countDaysBetween,
@@ -49,4 +50,10 @@ export function formatDaysAgo(instant: Instant, today: LocalDate): string {
 export function formatDaysAgoShort(instant: Instant, today: LocalDate): string {
   const dayCount = countDaysBetween(toLocalDate(instant), today);
   return dayCount <= 0 ? "Today" : `${dayCount} d ago`;
+}
+
+/** "3 months old" */
+export function formatAge(since: LocalDate, today: LocalDate): string {
+  if (since >= today) return "new today";
+  return `${formatDistanceStrict(`${since}T00:00Z`, `${today}T00:00Z`)} old`;
 }

@@ -28,17 +28,30 @@ export interface StageFields {
   harvestDate: LocalDate | null;
 }
 
+export const SEXES = {
+  unknown: "Not known",
+  female: "Female",
+  male: "Male",
+  intersex: "Intersex"
+};
+
 export interface Plant extends StageFields, ScheduleAssignment {
   id: string;
   projectId: string;
   strainId: string | null;
   name: string;
   germDate: LocalDate | null;
+  /** The plant that this one was cloned from. */
+  sourcePlantId: string | null;
+  sex: keyof typeof SEXES;
+  isKeeper: boolean;
+  score: number | null;
 }
 
 export interface PlantSummary extends Plant {
   strain: Strain | null;
   projectName: string;
+  sourcePlantName: string | null;
   latestPhotoId: string | null;
   openProblemCount: number;
   lastWateredAt: Instant | null;
@@ -61,6 +74,10 @@ export function createPlant(id: string, projectId: string): Plant {
     strainId: null,
     name: "",
     germDate: null,
+    sourcePlantId: null,
+    sex: "unknown",
+    isKeeper: false,
+    score: null,
     stageChanges: [],
     stage: "seedling",
     flowerStart: null,

@@ -19,7 +19,7 @@ export interface PlantProgress {
   stageDay: number;
   /** Stops at harvest or death; null unless the last active stage is flower. */
   flowerDay: number | null;
-  /** Days since germination; stops at harvest or death. */
+  /** Days since germination or cloning; stops at harvest or death. */
   ageDays: number | null;
   /** Set only while `flowerStart` is after the given date. */
   daysUntilFlower: number | null;
@@ -37,6 +37,7 @@ export function getPlantProgress(plant: Plant, date: LocalDate): PlantProgress {
   const current = changes.at(-1);
   const activeIndex = changes.findLastIndex(isActive);
   const lastActive = changes[activeIndex];
+  const birthDate = plant.germDate ?? (plant.sourcePlantId ? changes[0]?.date : null);
   const endDate = changes[activeIndex + 1]?.date ?? date;
 
   const stage =
@@ -49,9 +50,7 @@ export function getPlantProgress(plant: Plant, date: LocalDate): PlantProgress {
     stageDay,
     flowerDay:
       lastActive?.stage === "flower" ? getDayNumber(lastActive.date, endDate) : null,
-    ageDays: plant.germDate
-      ? Math.max(0, countDaysBetween(plant.germDate, endDate))
-      : null,
+    ageDays: birthDate ? Math.max(0, countDaysBetween(birthDate, endDate)) : null,
     daysUntilFlower:
       plant.flowerStart && plant.flowerStart > date
         ? countDaysBetween(date, plant.flowerStart)

@@ -33,5 +33,10 @@ export function describeLastWatering(
 }
 
 export function describeOrigin(plant: PlantSummary): string {
-  return plant.strain?.name ?? "Unknown strain";
+  return joinParts(
+    plant.strain?.name ?? "Unknown strain",
+    plant.sourcePlantName && `clone of ${plant.sourcePlantName}`,
+    (plant.sex === "male" || plant.sex === "intersex") && plant.sex,
+    plant.isKeeper && "keeper"
+  );
 }

@@ -88,6 +88,9 @@ const DEFINITIONS = {
   dryStock: { label: "g", decimals: 0, min: 0, max: 1_000_000 },
   strength: { label: "mS/cm per ml/L", decimals: 3, min: 0, max: 10 },
   days: { label: "days", decimals: 0, min: 1, max: 730 },
+  seedCount: { label: "seeds", decimals: 0, min: 0, max: 100_000 },
+  pollenMass: { label: "g", decimals: 3, min: 0, max: 500 },
+  score: { label: "of 10", decimals: 1, min: 0, max: 10 },
   weeks: { label: "weeks", decimals: 0, min: 1, max: 52 },
   plantCount: { label: "", decimals: 0, min: 1, max: 100 }
 } satisfies Record<string, QuantityDefinition>;

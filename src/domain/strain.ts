@@ -1,3 +1,5 @@
+import { joinParts } from "./text";
+
 export const STRAIN_TYPES = {
   indica: "Indica",
   sativa: "Sativa",
@@ -27,4 +29,13 @@ export function createStrain(id: string, name = ""): Strain {
     breeder: "",
     floweringDays: null
   };
+}
+
+/** "Hybrid · 63 days of flower" */
+export function describeStrain({ type, floweringDays }: Strain): string {
+  return joinParts(
+    type === "unknown" ? "Type unknown" : STRAIN_TYPES[type],
+    floweringDays !== null &&
+      `${floweringDays} days ${type === "auto" ? "from seed" : "of flower"}`
+  );
 }

@@ -1,3 +1,4 @@
+export const MAX_NAME_LENGTH = 120;
 export const MISSING_VALUE = "–";
 
 /** "1 plant", "3 plants" */

@@ -1,6 +1,8 @@
 import type { ComponentType } from "react";
 
 import { GeneticsScreen } from "@/features/genetics/screens/GeneticsScreen";
+import { PollinationScreen } from "@/features/genetics/screens/PollinationScreen";
+import { StrainScreen } from "@/features/genetics/screens/StrainScreen";
 import { ArchivedProjectsScreen } from "@/features/grows/screens/ArchivedProjectsScreen";
 import { EquipmentFormScreen } from "@/features/grows/screens/EquipmentFormScreen";
 import { ProjectFormScreen } from "@/features/grows/screens/ProjectFormScreen";
@@ -48,6 +50,8 @@ export const SCREEN_GETTERS: {
   LabHome: () => LabScreen,
   Mixer: () => MixerScreen,
   GeneticsHome: () => GeneticsScreen,
+  Strain: () => StrainScreen,
+  Pollination: () => PollinationScreen,
   HarvestHome: () => HarvestScreen,
   MoreHome: () => MoreScreen,
   Settings: () => SettingsScreen,

@@ -12,6 +12,8 @@ export const ALL_TAGS = [
   "Mix",
   "Task",
   "Soil",
+  "Stash",
+  "Pollination",
   "Device"
 ] as const;
 export type Tag = (typeof ALL_TAGS)[number];

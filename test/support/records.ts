@@ -1,4 +1,5 @@
 import type { LocalDate } from "@/domain/calendar";
+import type { StashLot } from "@/domain/genetics/stash";
 import type { Mix } from "@/domain/lab/mix";
 import { createMixerValues, planMix, type MixerValues } from "@/domain/lab/mixer";
 import type { Nutrient } from "@/domain/lab/nutrient";
@@ -100,6 +101,18 @@ export function buildSoilBatch(overrides: Partial<SoilBatch> = {}): SoilBatch {
     cureDays: 30,
     usedInProjectId: null,
     acknowledgedDate: null,
+    ...overrides
+  };
+}
+
+export function buildLot(overrides: Partial<StashLot> = {}): StashLot {
+  return {
+    id: "lot",
+    kind: "pollen",
+    strainId: "pine",
+    quantity: 0.1,
+    acquired: "2026-12-01",
+    storage: "",
     ...overrides
   };
 }

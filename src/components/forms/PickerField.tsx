@@ -15,6 +15,7 @@ export interface RecordFieldProps<Values extends FieldValues> extends FieldProps
 
 interface Props<Values extends FieldValues> extends RecordFieldProps<Values> {
   options: Option<string>[];
+  placeholder?: string;
   emptyMessage?: string;
   create?: CreateOption;
 }
@@ -27,6 +28,7 @@ export function PickerField<Values extends FieldValues>({
   hint,
   options,
   noneLabel,
+  placeholder = noneLabel,
   onSelect,
   ...sheetProps
 }: Props<Values>): ReactNode {
@@ -40,7 +42,7 @@ export function PickerField<Values extends FieldValues>({
         icon="chevron-down"
         label={label}
         valueText={options.find(({ value }) => value === field.value)?.label}
-        placeholder={noneLabel}
+        placeholder={placeholder}
         hasError={fieldState.invalid}
         onPress={sheet.open}
       />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 
-import { normalizeText } from "@/domain/text";
+import { MAX_NAME_LENGTH, normalizeText } from "@/domain/text";
 
 import { Button } from "../controls/Button";
 import type { Option } from "../controls/options";
@@ -54,7 +54,9 @@ function OptionList<Value>({
   const query = normalizeText(name);
   const matches = options.filter(({ label }) => normalizeText(label).includes(query));
   const hasExactMatch = matches.some(({ label }) => normalizeText(label) === query);
-  const canCreate = create && !hasExactMatch && (name !== "" || !create.requiresName);
+  const isTooLong = name.length > MAX_NAME_LENGTH;
+  const canCreate =
+    create && !hasExactMatch && !isTooLong && (name !== "" || !create.requiresName);
 
   return (
     <>
@@ -64,6 +66,11 @@ function OptionList<Value>({
           value={searchText}
           onChangeText={setSearchText}
         />
+      )}
+      {isTooLong && (
+        <Text role="alert" tone="danger">
+          Use at most {MAX_NAME_LENGTH} characters
+        </Text>
       )}
       {canCreate && (
         <Button

@@ -12,7 +12,7 @@ import { groupBy, listKeys } from "../collections";
 import { formatDateTime, formatRelativeDate } from "../dateText";
 import { compareText, formatCount } from "../text";
 
-export type ReminderKind = "task" | "watering" | "soil";
+export type ReminderKind = "task" | "watering" | "soil" | "pollination";
 
 export interface ReminderTarget {
   kind: ReminderKind;

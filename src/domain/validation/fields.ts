@@ -2,8 +2,8 @@ import { z } from "zod";
 
 import { listKeys } from "../collections";
 import { QUANTITIES, type Quantity } from "../quantities";
+import { MAX_NAME_LENGTH } from "../text";
 
-export const MAX_NAME_LENGTH = 120;
 const MAX_NOTE_LENGTH = 20_000;
 
 /** NumberField replaces this message with the range in the display unit. */

@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import type { LocalDate } from "../calendar";
-import { STAGES, type Plant } from "../plant";
+import { SEXES, STAGES, type Plant } from "../plant";
 import { applyPlantDates, findDateOrderError } from "../stageHistory";
 import {
   dateSchema,
   defineChoice,
   defineNumber,
+  defineOptionalNumber,
   nameSchema,
   optionalIdSchema
 } from "./fields";
@@ -15,6 +16,9 @@ const plantFields = z.object({
   name: nameSchema,
   count: defineNumber("plantCount"),
   strainId: optionalIdSchema,
+  sex: defineChoice(SEXES),
+  isKeeper: z.boolean(),
+  score: defineOptionalNumber("score"),
   stage: defineChoice(STAGES),
   germDate: dateSchema.nullable(),
   flowerStart: dateSchema.nullable()

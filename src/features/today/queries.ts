@@ -6,7 +6,10 @@ export const { useListRemindersQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     // "Device" reruns it on foreground, when the time zone may have changed.
     listReminders: build.query(
-      defineRead(["Task", "Soil", "Project", "Plant", "Entry", "Device"], listReminders)
+      defineRead(
+        ["Task", "Soil", "Pollination", "Strain", "Project", "Plant", "Entry", "Device"],
+        listReminders
+      )
     )
   })
 });

@@ -17,6 +17,10 @@ export const REMINDER_KINDS: Record<ReminderKind, ReminderPresentation> = {
     icon: "water-outline",
     getRoute: (taskId) => ({ name: "Task", params: { taskId } })
   },
+  pollination: {
+    icon: "seed-outline",
+    getRoute: (pollinationId) => ({ name: "Pollination", params: { pollinationId } })
+  },
   soil: {
     icon: "shovel",
     getRoute: (batchId) => ({ name: "SoilBatch", params: { batchId } })

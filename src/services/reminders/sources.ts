@@ -1,8 +1,10 @@
+import { toPollinationReminder } from "@/domain/genetics/pollination";
 import type { Reminder } from "@/domain/reminders/reminder";
 import { listSoilReminders } from "@/domain/soilBatch";
 import { toTaskReminder } from "@/domain/task";
 import type { Repositories } from "@/storage/repositories";
 
+import { listPollinations } from "../genetics/pollinations";
 import { listTaskSummaries } from "../tasks";
 
 type ReminderSource = (repositories: Repositories) => Promise<Reminder[]>;
@@ -13,6 +15,10 @@ const SOURCES: ReminderSource[] = [
     (await listTaskSummaries(repositories))
       .filter(({ isPaused }) => !isPaused)
       .map(toTaskReminder),
+  async (repositories) =>
+    (await listPollinations(repositories, { isUncollectedOnly: true })).map(
+      toPollinationReminder
+    ),
   async ({ soilBatches }) => listSoilReminders(await soilBatches.list())
 ];
 

@@ -1,3 +1,27 @@
+CREATE TABLE `pollinations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`mother_plant_id` text,
+	`mother_name` text NOT NULL,
+	`mother_strain_id` text,
+	`pollen_lot_id` text NOT NULL,
+	`date` text NOT NULL,
+	`seed_count` integer,
+	FOREIGN KEY (`mother_plant_id`) REFERENCES `plants`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`mother_strain_id`) REFERENCES `strains`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`pollen_lot_id`) REFERENCES `stash_lots`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE TABLE `stash_lots` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`strain_id` text NOT NULL,
+	`quantity` real NOT NULL,
+	`acquired` text NOT NULL,
+	`storage` text NOT NULL,
+	FOREIGN KEY (`strain_id`) REFERENCES `strains`(`id`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE INDEX `stash_lots_by_strain` ON `stash_lots` (`strain_id`);--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`at` text NOT NULL,
@@ -47,6 +71,10 @@ CREATE TABLE `plants` (
 	`strain_id` text,
 	`name` text NOT NULL,
 	`germ_date` text,
+	`source_plant_id` text,
+	`sex` text NOT NULL,
+	`is_keeper` integer NOT NULL,
+	`score` real,
 	`schedule_id` text,
 	`schedule_start` text,
 	`stage_changes` text NOT NULL,
@@ -55,6 +83,7 @@ CREATE TABLE `plants` (
 	`harvest_date` text,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`strain_id`) REFERENCES `strains`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`source_plant_id`) REFERENCES `plants`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`schedule_id`) REFERENCES `schedules`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint

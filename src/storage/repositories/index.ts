@@ -2,6 +2,7 @@ import { drizzle } from "drizzle-orm/sqlite-proxy";
 
 import type { SqlConnection } from "@/device/database";
 
+import { PollinationRepository, StashRepository } from "./breeding";
 import { SoilBatchRepository, TaskRepository } from "./care";
 import { EntryRepository } from "./entries";
 import { EquipmentRepository } from "./equipment";
@@ -28,12 +29,14 @@ export interface Repositories {
   nutrients: NutrientRepository;
   photos: PhotoRepository;
   plants: PlantRepository;
+  pollinations: PollinationRepository;
   problems: ProblemRepository;
   projects: ProjectRepository;
   recipes: RecipeRepository;
   schedules: ScheduleRepository;
   settings: SettingsRepository;
   soilBatches: SoilBatchRepository;
+  stash: StashRepository;
   strains: StrainRepository;
   tasks: TaskRepository;
   waterProfiles: WaterProfileRepository;
@@ -56,12 +59,14 @@ export function createRepositories(connection: SqlConnection): Repositories {
     nutrients: new NutrientRepository(orm),
     photos: new PhotoRepository(orm),
     plants: new PlantRepository(orm),
+    pollinations: new PollinationRepository(orm),
     problems: new ProblemRepository(orm),
     projects: new ProjectRepository(orm),
     recipes: new RecipeRepository(orm),
     schedules: new ScheduleRepository(orm),
     settings: new SettingsRepository(orm),
     soilBatches: new SoilBatchRepository(orm),
+    stash: new StashRepository(orm),
     strains: new StrainRepository(orm),
     tasks: new TaskRepository(orm),
     waterProfiles: new WaterProfileRepository(orm)

@@ -20,6 +20,7 @@ import {
 } from "@/domain/plant";
 import { sortByName } from "@/domain/text";
 
+import { pollinations } from "../schema/breeding";
 import { plants, projects } from "../schema/grows";
 import { entries, entryPlants } from "../schema/journal";
 import { photoPlants } from "../schema/photos";
@@ -36,6 +37,8 @@ export interface PlantFilter {
   /** Whether the plant's project is archived. */
   archived?: boolean;
 }
+
+const sourcePlants = alias(plants, "source_plants");
 
 export class PlantRepository extends RecordRepository<Plant> {
   protected readonly table = plants;
@@ -76,12 +79,14 @@ export class PlantRepository extends RecordRepository<Plant> {
         ...getTableColumns(plants),
         strain: strains,
         projectName: projects.name,
+        sourcePlantName: sourcePlants.name,
         latestPhotoId: selectScalar<string | null>(latestPhoto),
         openProblemCount: selectScalar<number>(openProblems),
         lastWateredAt: selectScalar<Instant | null>(lastWatering)
       })
       .from(plants)
       .innerJoin(projects, eq(projects.id, plants.projectId))
+      .leftJoin(sourcePlants, eq(sourcePlants.id, plants.sourcePlantId))
       .leftJoin(strains, eq(strains.id, plants.strainId))
       .where(
         and(
@@ -116,7 +121,7 @@ export class PlantRepository extends RecordRepository<Plant> {
     for (const name of names) await this.save({ ...template, id: createId(), name });
   }
 
-  /** Also deletes the entries that reference no other plant. */
+  /** Also deletes the entries that reference no other plant. Records that outlive it keep its name. */
   override async delete(id: string): Promise<void> {
     const otherLinks = alias(entryPlants, "other_links");
     const otherPlants = this.orm
@@ -130,6 +135,12 @@ export class PlantRepository extends RecordRepository<Plant> {
       .from(entryPlants)
       .where(and(eq(entryPlants.plantId, id), notExists(otherPlants)));
     await this.orm.delete(entries).where(inArray(entries.id, exclusiveEntries));
+
+    const { name, strainId } = await this.get(id);
+    await this.orm
+      .update(pollinations)
+      .set({ motherName: name, motherStrainId: strainId })
+      .where(eq(pollinations.motherPlantId, id));
     await super.delete(id);
   }
 }

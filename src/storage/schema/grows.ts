@@ -1,7 +1,14 @@
-import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import {
+  index,
+  integer,
+  real,
+  sqliteTable,
+  text,
+  type AnySQLiteColumn
+} from "drizzle-orm/sqlite-core";
 
 import type { EquipmentKind } from "@/domain/equipment";
-import type { Stage, StageChange } from "@/domain/plant";
+import type { Plant, Stage, StageChange } from "@/domain/plant";
 import type { LightChange, Project } from "@/domain/project";
 
 import { schedules } from "./lab";
@@ -52,6 +59,12 @@ export const plants = sqliteTable(
     strainId: text().references(() => strains.id),
     name: text().notNull(),
     germDate: text(),
+    sourcePlantId: text().references((): AnySQLiteColumn => plants.id, {
+      onDelete: "set null"
+    }),
+    sex: text().$type<Plant["sex"]>().notNull(),
+    isKeeper: integer({ mode: "boolean" }).notNull(),
+    score: real(),
     ...scheduleColumns,
     stageChanges: text({ mode: "json" }).$type<StageChange[]>().notNull(),
     stage: text().$type<Stage>().notNull(),

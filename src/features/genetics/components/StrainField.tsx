@@ -3,9 +3,10 @@ import { useController, type FieldValues } from "react-hook-form";
 
 import { useFeedback } from "@/components/feedback/useFeedback";
 import { PickerField, type RecordFieldProps } from "@/components/forms/PickerField";
-import type { Strain } from "@/domain/strain";
+import { createStrain, type Strain } from "@/domain/strain";
+import { useDevice } from "@/state/hooks";
 
-import { useCreateStrainByNameMutation, useListStrainsQuery } from "../queries";
+import { useListStrainsQuery, useSaveStrainMutation } from "../queries";
 
 interface Props<Values extends FieldValues> extends Omit<
   RecordFieldProps<Values>,
@@ -21,12 +22,18 @@ export function StrainField<Values extends FieldValues>({
   const { field } = useController(props);
   const { runMutation } = useFeedback();
   const { data: strains = [] } = useListStrainsQuery();
-  const [createStrainByName] = useCreateStrainByNameMutation();
+  const { random } = useDevice();
+  const [saveStrain] = useSaveStrainMutation();
 
   function selectStrain(strain: Strain | undefined): void {
     if (!strain) return;
     field.onChange(strain.id);
     onSelect?.(strain);
+  }
+
+  function addStrain(name: string): Promise<void> {
+    const strain = createStrain(random.createId(), name);
+    return runMutation(saveStrain(strain), () => selectStrain(strain));
   }
 
   return (
@@ -41,7 +48,7 @@ export function StrainField<Values extends FieldValues>({
       create={{
         noun: "strain",
         requiresName: true,
-        onCreate: (name) => runMutation(createStrainByName(name), selectStrain)
+        onCreate: addStrain
       }}
       onSelect={(id) => selectStrain(strains.find((strain) => strain.id === id))}
     />

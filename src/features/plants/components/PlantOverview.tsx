@@ -5,6 +5,7 @@ import { isActive, type PlantSummary } from "@/domain/plant";
 import { useGetProjectQuery } from "@/features/grows/queries";
 import { FeedCard } from "@/features/lab/components/FeedCard";
 
+import { PlantGeneticsCard } from "./PlantGeneticsCard";
 import { PlantPhotosCard } from "./PlantPhotosCard";
 import { PlantStatusCard } from "./PlantStatusCard";
 import { StageHistory } from "./StageHistory";
@@ -17,6 +18,7 @@ export function PlantOverview({ plant }: { plant: PlantSummary }): ReactNode {
       {project && isActive(plant) && <FeedCard project={project} plants={[plant]} />}
       <PlantPhotosCard plant={plant} />
       <StageHistory plant={plant} />
+      <PlantGeneticsCard plant={plant} />
     </ScrollBody>
   );
 }

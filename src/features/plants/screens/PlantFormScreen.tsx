@@ -6,9 +6,11 @@ import { DateField } from "@/components/forms/DateField";
 import { FieldRow } from "@/components/forms/Field";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { NumberField } from "@/components/forms/NumberField";
+import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
 import { USER_EDIT, useSchemaForm } from "@/components/forms/useSchemaForm";
-import { createPlant, STAGES } from "@/domain/plant";
+import { Collapsible } from "@/components/layout/Collapsible";
+import { createPlant, SEXES, STAGES } from "@/domain/plant";
 import { getPlantProgress } from "@/domain/plantProgress";
 import { alignFlowerStart, alignStage, applyPlantDates } from "@/domain/stageHistory";
 import { createPlantSchema } from "@/domain/validation/plants";
@@ -88,6 +90,25 @@ export function PlantFormScreen({ route }: RouteProps<"PlantForm">): ReactNode {
           onSelect={() => setValue("stage", alignStage(getValues(), today), USER_EDIT)}
         />
       </FieldRow>
+      <Collapsible
+        label="Sex, keeper and score"
+        isInitiallyOpen={!isNew}
+        hasError={"score" in form.formState.errors}
+      >
+        <ChoiceField
+          control={control}
+          name="sex"
+          label="Sex"
+          options={toOptions(SEXES)}
+        />
+        <SwitchField
+          control={control}
+          name="isKeeper"
+          label="Keeper"
+          hint="Worth growing again."
+        />
+        <NumberField control={control} name="score" label="Score" quantity="score" />
+      </Collapsible>
     </FormScreen>
   );
 }

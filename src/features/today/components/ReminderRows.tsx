@@ -5,6 +5,7 @@ import {
   type Reminder,
   type ReminderKind
 } from "@/domain/reminders/reminder";
+import { CollectSeedsAction } from "@/features/genetics/components/CollectSeedsAction";
 import { SoilReadyAction } from "@/features/soil/components/SoilReadyAction";
 import { TaskAction } from "@/features/tasks/components/TaskAction";
 import { useNow } from "@/state/hooks";
@@ -14,6 +15,7 @@ import { ReminderRow } from "./ReminderRow";
 const ACTIONS: Record<ReminderKind, ComponentType<{ reminder: Reminder }>> = {
   task: TaskAction,
   watering: TaskAction,
+  pollination: CollectSeedsAction,
   soil: SoilReadyAction
 };
 
