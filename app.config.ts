@@ -51,6 +51,10 @@ const config: ExpoConfig = {
     ],
     // Below API 29 the picker's camera requires the storage permission.
     ["expo-build-properties", { android: { minSdkVersion: 29 } }],
+    [
+      "expo-camera",
+      { cameraPermission, microphonePermission: false, recordAudioAndroid: false }
+    ],
     ["expo-dev-client", { addGeneratedScheme: isDevelopmentBuild }],
     [
       "expo-image-picker",

@@ -8,6 +8,7 @@ import { random } from "@/device/expo/system";
 import { createStandIns, type StandIns } from "./standIns";
 import { browserCache } from "./standIns/cache";
 import { createBrowserFileStore } from "./standIns/files";
+import { browserPrinter, PictureViewfinder } from "./standIns/labels";
 
 export type DevDevice = Device & StandIns;
 
@@ -28,6 +29,11 @@ export function createDevDevice(): DevDevice {
           : imagePicker.pickImages(source)
     },
     locator,
-    random
+    printer: browserPrinter,
+    random,
+    scanner: {
+      requestPermission: async () => !standIns.toggles.isOn("cameraDenied"),
+      Viewfinder: PictureViewfinder
+    }
   };
 }

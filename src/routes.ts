@@ -5,6 +5,8 @@ import type {
 } from "@react-navigation/native-stack";
 
 import type { Equipment } from "@/domain/equipment";
+import type { Jar } from "@/domain/harvest/jar";
+import type { ProfileKind } from "@/domain/harvest/profile";
 import type { MixerValues } from "@/domain/lab/mixer";
 import type { LogTarget } from "@/domain/logEntry";
 import type { Plant } from "@/domain/plant";
@@ -43,6 +45,11 @@ export type StackParams = {
   Strain: { strainId: string };
   Pollination: { pollinationId: string };
   HarvestHome: undefined;
+  HarvestForm: { projectId: string; plants: Plant[] };
+  Jar: { jarId: string };
+  JarProfile: { jar: Jar; kind: ProfileKind };
+  Labels: { jarId?: string };
+  Scan: undefined;
   MoreHome: undefined;
   Settings: undefined;
   Privacy: undefined;

@@ -5,6 +5,7 @@ import { addDemoBreeding } from "./breeding";
 import { addDemoCare } from "./care";
 import { createDemoContext } from "./context";
 import { addDemoGrows } from "./grows";
+import { addDemoHarvest } from "./harvest";
 import { addDemoJournal } from "./journal";
 import { addDemoLab } from "./lab";
 import { addDemoPhotos } from "./photos";
@@ -25,6 +26,7 @@ export async function loadDemoDiary(device: Device): Promise<void> {
   await storage.write(async (repositories) => {
     await addDemoJournal(repositories, context, grows);
     await addDemoLab(repositories, context, grows);
+    await addDemoHarvest(repositories, context, grows);
     await addDemoBreeding(repositories, context, strains, grows);
     await addDemoCare(repositories, context, grows);
   });

@@ -1,6 +1,7 @@
 import type { DatabaseDriver } from "./database";
 import type { FileCache, FileStore } from "./files";
 import type { ImageEncoder, ImagePicker } from "./images";
+import type { Printer, Scanner } from "./labels";
 import type { Locator } from "./location";
 import type { Notifier } from "./notifications";
 import type { Authenticator, ScreenPrivacy, SecretStore } from "./security";
@@ -18,7 +19,9 @@ export interface Device {
   lifecycle: Lifecycle;
   locator: Locator;
   notifier: Notifier;
+  printer: Printer;
   random: Random;
+  scanner: Scanner;
   screenPrivacy: ScreenPrivacy;
   secrets: SecretStore;
 }

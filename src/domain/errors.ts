@@ -1,3 +1,5 @@
+import type { Instant } from "./calendar";
+
 /** An error whose `message` is written for display. No other error's message is shown. */
 export class UserFacingError extends Error {}
 
@@ -11,4 +13,9 @@ export function assertUnused(dependents: string[]): void {
     dependents.slice(0, MAX_LISTED_DEPENDENTS).join(", ") +
     (hiddenCount > 0 ? ` and ${hiddenCount} more` : "");
   throw new UserFacingError(`It can't be deleted while it is used by ${list}.`);
+}
+
+export function assertNotInFuture(at: Instant, now: Date): void {
+  if (at > now.toISOString())
+    throw new UserFacingError("That time is still to come. Pick an earlier one.");
 }

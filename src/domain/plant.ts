@@ -1,6 +1,7 @@
 import type { Instant, LocalDate } from "./calendar";
 import { NO_SCHEDULE, type ScheduleAssignment } from "./lab/scheduleAssignment";
 import type { Strain } from "./strain";
+import { appendToName } from "./text";
 
 export const STAGES = {
   seedling: "Seedling",
@@ -46,6 +47,7 @@ export interface Plant extends StageFields, ScheduleAssignment {
   sex: keyof typeof SEXES;
   isKeeper: boolean;
   score: number | null;
+  wetWeightG: number | null;
 }
 
 export interface PlantSummary extends Plant {
@@ -54,6 +56,8 @@ export interface PlantSummary extends Plant {
   sourcePlantName: string | null;
   latestPhotoId: string | null;
   openProblemCount: number;
+  /** Its equal share of each jar that it went into; null before jarring. */
+  yieldG: number | null;
   lastWateredAt: Instant | null;
 }
 
@@ -78,6 +82,7 @@ export function createPlant(id: string, projectId: string): Plant {
     sex: "unknown",
     isKeeper: false,
     score: null,
+    wetWeightG: null,
     stageChanges: [],
     stage: "seedling",
     flowerStart: null,
@@ -96,8 +101,7 @@ export function generateNumberedNames(
     .map((name) => Number(name.slice(baseName.length + 1)))
     .filter(Number.isInteger);
   const firstNumber = Math.max(0, ...usedNumbers) + 1;
-  return Array.from(
-    { length: count },
-    (_, index) => `${baseName} ${firstNumber + index}`
+  return Array.from({ length: count }, (_, index) =>
+    appendToName(baseName, ` ${firstNumber + index}`)
   );
 }

@@ -91,8 +91,10 @@ const DEFINITIONS = {
   seedCount: { label: "seeds", decimals: 0, min: 0, max: 100_000 },
   pollenMass: { label: "g", decimals: 3, min: 0, max: 500 },
   score: { label: "of 10", decimals: 1, min: 0, max: 10 },
+  weight: { label: "g", decimals: 1, min: 0, max: 100_000 },
+  burpInterval: { label: "h", decimals: 0, min: 1, max: 720 },
   weeks: { label: "weeks", decimals: 0, min: 1, max: 52 },
-  plantCount: { label: "", decimals: 0, min: 1, max: 100 }
+  itemCount: { label: "", decimals: 0, min: 1, max: 100 }
 } satisfies Record<string, QuantityDefinition>;
 
 export type Quantity = keyof typeof DEFINITIONS;

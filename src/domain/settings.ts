@@ -17,6 +17,7 @@ export interface UnitSettings {
 export interface Settings extends UnitSettings, LockSettings {
   themeMode: keyof typeof THEME_MODES;
   quietHours: QuietHours;
+  defaultBurpH: number;
   lastTab: TabName;
 }
 
@@ -27,5 +28,6 @@ export const DEFAULT_SETTINGS: Settings = {
   ecScale: "ms",
   themeMode: "system",
   quietHours: { start: { hours: 22, minutes: 0 }, end: { hours: 7, minutes: 0 } },
+  defaultBurpH: 8,
   lastTab: "Grows"
 };

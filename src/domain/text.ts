@@ -47,3 +47,8 @@ export function compareText(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }
+
+/** Shortens `name` where needed, so that the result is within `MAX_NAME_LENGTH`. */
+export function appendToName(name: string, suffix: string): string {
+  return name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+}

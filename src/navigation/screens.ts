@@ -8,7 +8,12 @@ import { EquipmentFormScreen } from "@/features/grows/screens/EquipmentFormScree
 import { ProjectFormScreen } from "@/features/grows/screens/ProjectFormScreen";
 import { ProjectListScreen } from "@/features/grows/screens/ProjectListScreen";
 import { ProjectScreen } from "@/features/grows/screens/ProjectScreen";
+import { HarvestFormScreen } from "@/features/harvest/screens/HarvestFormScreen";
 import { HarvestScreen } from "@/features/harvest/screens/HarvestScreen";
+import { JarProfileScreen } from "@/features/harvest/screens/JarProfileScreen";
+import { JarScreen } from "@/features/harvest/screens/JarScreen";
+import { LabelsScreen } from "@/features/harvest/screens/LabelsScreen";
+import { ScanScreen } from "@/features/harvest/screens/ScanScreen";
 import { EntryScreen } from "@/features/journal/screens/EntryScreen";
 import { LabScreen } from "@/features/lab/screens/LabScreen";
 import { MixerScreen } from "@/features/lab/screens/MixerScreen";
@@ -53,6 +58,11 @@ export const SCREEN_GETTERS: {
   Strain: () => StrainScreen,
   Pollination: () => PollinationScreen,
   HarvestHome: () => HarvestScreen,
+  HarvestForm: () => HarvestFormScreen,
+  Jar: () => JarScreen,
+  JarProfile: () => JarProfileScreen,
+  Labels: () => LabelsScreen,
+  Scan: () => ScanScreen,
   MoreHome: () => MoreScreen,
   Settings: () => SettingsScreen,
   Privacy: () => PrivacyScreen

@@ -1,15 +1,9 @@
-import type { Instant } from "@/domain/calendar";
-import { UserFacingError } from "@/domain/errors";
+import { assertNotInFuture } from "@/domain/errors";
 import type { EntryDraft } from "@/domain/logEntry";
 import { NO_OWNER } from "@/domain/photo";
 import type { Problem } from "@/domain/problem";
 
 import type { Services } from ".";
-
-function assertNotInFuture(at: Instant, now: Date): void {
-  if (at > now.toISOString())
-    throw new UserFacingError("That time is still to come. Pick an earlier one.");
-}
 
 export async function saveEntry(
   { device, vault }: Services,

@@ -14,6 +14,7 @@ export const ALL_TAGS = [
   "Soil",
   "Stash",
   "Pollination",
+  "Jar",
   "Device"
 ] as const;
 export type Tag = (typeof ALL_TAGS)[number];

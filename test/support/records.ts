@@ -1,5 +1,6 @@
 import type { LocalDate } from "@/domain/calendar";
 import type { StashLot } from "@/domain/genetics/stash";
+import { createJar, type Jar, type JarDraft } from "@/domain/harvest/jar";
 import type { Mix } from "@/domain/lab/mix";
 import { createMixerValues, planMix, type MixerValues } from "@/domain/lab/mixer";
 import type { Nutrient } from "@/domain/lab/nutrient";
@@ -113,6 +114,19 @@ export function buildLot(overrides: Partial<StashLot> = {}): StashLot {
     quantity: 0.1,
     acquired: "2026-12-01",
     storage: "",
+    ...overrides
+  };
+}
+
+export function buildJar(overrides: Partial<Jar> = {}): JarDraft {
+  return {
+    ...createJar({
+      id: "jar",
+      strainId: null,
+      label: "Jar",
+      dryWeightG: 30,
+      sealedAt: "2027-01-07T10:00:00.000Z"
+    }),
     ...overrides
   };
 }

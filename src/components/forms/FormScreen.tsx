@@ -16,6 +16,7 @@ interface Props<Input extends FieldValues, Output, Result> extends SaveProps<
 > {
   overline?: string;
   title: string;
+  toolbar?: ReactNode;
   /** Adds a delete button to the header. */
   deletion?: Deletion;
   children: ReactNode;
@@ -25,6 +26,7 @@ interface Props<Input extends FieldValues, Output, Result> extends SaveProps<
 export function FormScreen<Input extends FieldValues, Output, Result>({
   overline,
   title,
+  toolbar,
   deletion,
   onSaved,
   children,
@@ -50,6 +52,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     <Screen
       overline={overline}
       title={title}
+      toolbar={toolbar}
       actions={
         deletion && (
           <IconButton

@@ -5,6 +5,7 @@ import { createDatabaseDriver } from "./database";
 import { cache, createFileStore } from "./files";
 import { imageEncoder } from "./imageEncoder";
 import { imagePicker } from "./imagePicker";
+import { printer, scanner } from "./labels";
 import { locator } from "./location";
 import { notifier } from "./notifications";
 import { preparePrivateDirectory } from "./privateDirectory";
@@ -25,7 +26,9 @@ export function createExpoDevice(): Device {
     lifecycle,
     locator,
     notifier,
+    printer,
     random,
+    scanner,
     screenPrivacy,
     secrets
   };

@@ -12,7 +12,7 @@ import { groupBy, listKeys } from "../collections";
 import { formatDateTime, formatRelativeDate } from "../dateText";
 import { compareText, formatCount } from "../text";
 
-export type ReminderKind = "task" | "watering" | "soil" | "pollination";
+export type ReminderKind = "task" | "watering" | "soil" | "pollination" | "jar";
 
 export interface ReminderTarget {
   kind: ReminderKind;
@@ -27,6 +27,8 @@ export interface Reminder extends ReminderTarget {
   /** Due for the whole local date of `dueAt`, which is that date's `REMINDER_TIME`. */
   isAllDay: boolean;
   isRepeating: boolean;
+  /** Set when one row in Today stands for several records. */
+  mergedIds?: string[];
 }
 
 export const DUE_STATUSES = { overdue: "Overdue", today: "Today", upcoming: "Upcoming" };

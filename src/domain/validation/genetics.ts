@@ -63,7 +63,7 @@ export const seedCollectionSchema = z
 
 export const propagationSchema = z.object({
   name: nameSchema,
-  count: defineNumber("plantCount"),
+  count: defineNumber("itemCount"),
   projectId: defineRequiredId("Pick a grow"),
   date: dateSchema
 });

@@ -14,10 +14,11 @@ import {
 
 const plantFields = z.object({
   name: nameSchema,
-  count: defineNumber("plantCount"),
+  count: defineNumber("itemCount"),
   strainId: optionalIdSchema,
   sex: defineChoice(SEXES),
   isKeeper: z.boolean(),
+  wetWeightG: defineOptionalNumber("weight"),
   score: defineOptionalNumber("score"),
   stage: defineChoice(STAGES),
   germDate: dateSchema.nullable(),

@@ -31,7 +31,10 @@ export const {
   endpoints: (build) => ({
     listStrains: build.query(defineRead(["Strain"], ({ strains }) => strains.list())),
     getStrain: build.query(
-      defineRead(["Strain", "Stash", "Pollination", "Plant", "Project"], findStrainDetail)
+      defineRead(
+        ["Strain", "Stash", "Pollination", "Plant", "Project", "Jar"],
+        findStrainDetail
+      )
     ),
     saveStrain: build.mutation(
       defineWrite(["Strain"], ({ strains }, strain: Strain) => strains.save(strain))

@@ -5,7 +5,14 @@ import { ALL_TAGS, api, type Tag } from "@/state/api";
 import { defineRead, defineWrite } from "@/state/endpoints";
 import type { PlantFilter } from "@/storage/repositories/plants";
 
-const PLANT_SUMMARY_TAGS: Tag[] = ["Plant", "Project", "Strain", "Entry", "Problem"];
+const PLANT_SUMMARY_TAGS: Tag[] = [
+  "Plant",
+  "Project",
+  "Strain",
+  "Entry",
+  "Problem",
+  "Jar"
+];
 
 export const {
   useListPlantsQuery,

@@ -7,7 +7,17 @@ export const { useListRemindersQuery } = api.injectEndpoints({
     // "Device" reruns it on foreground, when the time zone may have changed.
     listReminders: build.query(
       defineRead(
-        ["Task", "Soil", "Pollination", "Strain", "Project", "Plant", "Entry", "Device"],
+        [
+          "Task",
+          "Soil",
+          "Jar",
+          "Pollination",
+          "Strain",
+          "Project",
+          "Plant",
+          "Entry",
+          "Device"
+        ],
         listReminders
       )
     )

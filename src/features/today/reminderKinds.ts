@@ -21,6 +21,10 @@ export const REMINDER_KINDS: Record<ReminderKind, ReminderPresentation> = {
     icon: "seed-outline",
     getRoute: (pollinationId) => ({ name: "Pollination", params: { pollinationId } })
   },
+  jar: {
+    icon: "archive-outline",
+    getRoute: (jarId) => ({ name: "Jar", params: { jarId } })
+  },
   soil: {
     icon: "shovel",
     getRoute: (batchId) => ({ name: "SoilBatch", params: { batchId } })

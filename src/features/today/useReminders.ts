@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
 import type { QueryState } from "@/components/feedback/queryState";
+import { mergeDueJarReminders } from "@/domain/harvest/jar";
 import { getDueStatus, sortReminders, type Reminder } from "@/domain/reminders/reminder";
 import { useNow } from "@/state/hooks";
 
@@ -14,7 +15,7 @@ export function useReminders(): {
   const now = useNow();
   const query = useListRemindersQuery();
   const data = useMemo(
-    () => query.data && sortReminders(query.data, now),
+    () => query.data && mergeDueJarReminders(sortReminders(query.data, now), now),
     [query.data, now]
   );
   return {

@@ -2,6 +2,7 @@ import { assertUnused } from "@/domain/errors";
 import { buildFamilyTree, type FamilyNode } from "@/domain/genetics/lineage";
 import { getCrossName, type PollinationSummary } from "@/domain/genetics/pollination";
 import type { LotSummary } from "@/domain/genetics/stash";
+import type { JarSummary } from "@/domain/harvest/jar";
 import type { PlantSummary } from "@/domain/plant";
 import type { Strain } from "@/domain/strain";
 import type { Repositories } from "@/storage/repositories";
@@ -13,6 +14,7 @@ export interface StrainDetail {
   tree: FamilyNode;
   offspring: Strain[];
   lots: LotSummary[];
+  jars: JarSummary[];
   plants: PlantSummary[];
   pollinations: PollinationSummary[];
 }
@@ -21,7 +23,7 @@ export async function findStrainDetail(
   repositories: Repositories,
   strainId: string
 ): Promise<StrainDetail | null> {
-  const { strains, stash, plants } = repositories;
+  const { strains, stash, plants, jars } = repositories;
   const strain = await strains.find(strainId);
   return (
     strain && {
@@ -29,6 +31,7 @@ export async function findStrainDetail(
       tree: buildFamilyTree(strain, await strains.listAncestors(strain)),
       offspring: await strains.listOffspring(strainId),
       lots: await stash.list(strainId),
+      jars: await jars.list({ strainId }),
       plants: await plants.list({ strainId }),
       pollinations: (await listPollinations(repositories)).filter(
         ({ motherStrainId, fatherId }) =>
@@ -47,6 +50,7 @@ export async function deleteStrain(
   assertUnused([
     ...detail.plants.map(({ name }) => `the plant ${name}`),
     ...detail.offspring.map(({ name }) => `its offspring ${name}`),
+    ...detail.jars.map(({ label }) => `the jar ${label}`),
     ...detail.lots.map(({ kind }) => `a ${kind} lot`),
     ...detail.pollinations.map(
       (pollination) => `the pollination ${getCrossName(pollination)}`

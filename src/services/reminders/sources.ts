@@ -1,4 +1,5 @@
 import { toPollinationReminder } from "@/domain/genetics/pollination";
+import { toJarReminder } from "@/domain/harvest/jar";
 import type { Reminder } from "@/domain/reminders/reminder";
 import { listSoilReminders } from "@/domain/soilBatch";
 import { toTaskReminder } from "@/domain/task";
@@ -19,6 +20,7 @@ const SOURCES: ReminderSource[] = [
     (await listPollinations(repositories, { isUncollectedOnly: true })).map(
       toPollinationReminder
     ),
+  async ({ jars }) => (await jars.list({ status: "curing" })).map(toJarReminder),
   async ({ soilBatches }) => listSoilReminders(await soilBatches.list())
 ];
 

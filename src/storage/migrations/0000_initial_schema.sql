@@ -75,6 +75,7 @@ CREATE TABLE `plants` (
 	`sex` text NOT NULL,
 	`is_keeper` integer NOT NULL,
 	`score` real,
+	`wet_weight_g` real,
 	`schedule_id` text,
 	`schedule_start` text,
 	`stage_changes` text NOT NULL,
@@ -103,6 +104,40 @@ CREATE TABLE `projects` (
 	`perpetual` integer NOT NULL,
 	`archived` integer NOT NULL,
 	FOREIGN KEY (`schedule_id`) REFERENCES `schedules`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE TABLE `burps` (
+	`id` text PRIMARY KEY NOT NULL,
+	`jar_id` text NOT NULL,
+	`at` text NOT NULL,
+	`humidity_pct` real,
+	FOREIGN KEY (`jar_id`) REFERENCES `jars`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `burps_by_jar` ON `burps` (`jar_id`,`at`);--> statement-breakpoint
+CREATE TABLE `jar_plants` (
+	`jar_id` text NOT NULL,
+	`plant_id` text,
+	`plant_name` text NOT NULL,
+	FOREIGN KEY (`jar_id`) REFERENCES `jars`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`plant_id`) REFERENCES `plants`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `jar_plants_by_jar` ON `jar_plants` (`jar_id`);--> statement-breakpoint
+CREATE INDEX `jar_plants_by_plant` ON `jar_plants` (`plant_id`);--> statement-breakpoint
+CREATE TABLE `jars` (
+	`id` text PRIMARY KEY NOT NULL,
+	`strain_id` text,
+	`label` text NOT NULL,
+	`dry_weight_g` real NOT NULL,
+	`remaining_g` real NOT NULL,
+	`sealed_at` text NOT NULL,
+	`burp_interval_h` integer,
+	`next_burp_at` text NOT NULL,
+	`status` text NOT NULL,
+	`aroma` text NOT NULL,
+	`effect` text NOT NULL,
+	FOREIGN KEY (`strain_id`) REFERENCES `strains`(`id`) ON UPDATE no action ON DELETE no action
 );
 --> statement-breakpoint
 CREATE TABLE `entries` (

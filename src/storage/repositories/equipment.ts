@@ -8,6 +8,10 @@ import { RecordRepository } from "./base";
 export class EquipmentRepository extends RecordRepository<Equipment> {
   protected readonly table = equipment;
 
+  listLights(): Promise<Equipment[]> {
+    return this.orm.select().from(equipment).where(eq(equipment.kind, "light"));
+  }
+
   listByProject(projectId: string): Promise<Equipment[]> {
     return this.orm
       .select()

@@ -6,6 +6,7 @@ import { PollinationRepository, StashRepository } from "./breeding";
 import { SoilBatchRepository, TaskRepository } from "./care";
 import { EntryRepository } from "./entries";
 import { EquipmentRepository } from "./equipment";
+import { BurpRepository, JarRepository } from "./harvest";
 import {
   NutrientRepository,
   RecipeRepository,
@@ -22,8 +23,10 @@ import { SettingsRepository } from "./settings";
 import { StrainRepository } from "./strains";
 
 export interface Repositories {
+  burps: BurpRepository;
   entries: EntryRepository;
   equipment: EquipmentRepository;
+  jars: JarRepository;
   mixes: MixRepository;
   notifications: NotificationRepository;
   nutrients: NutrientRepository;
@@ -52,8 +55,10 @@ export function createRepositories(connection: SqlConnection): Repositories {
     { casing: "snake_case" }
   );
   return {
+    burps: new BurpRepository(orm),
     entries: new EntryRepository(orm),
     equipment: new EquipmentRepository(orm),
+    jars: new JarRepository(orm),
     mixes: new MixRepository(orm),
     notifications: new NotificationRepository(orm),
     nutrients: new NutrientRepository(orm),

@@ -7,7 +7,8 @@ import {
   inArray,
   isNull,
   ne,
-  notExists
+  notExists,
+  sql
 } from "drizzle-orm";
 import { alias } from "drizzle-orm/sqlite-core";
 
@@ -22,6 +23,7 @@ import { sortByName } from "@/domain/text";
 
 import { pollinations } from "../schema/breeding";
 import { plants, projects } from "../schema/grows";
+import { jarPlants, jars } from "../schema/harvest";
 import { entries, entryPlants } from "../schema/journal";
 import { photoPlants } from "../schema/photos";
 import { problemPlants, problems } from "../schema/problems";
@@ -39,6 +41,11 @@ export interface PlantFilter {
 }
 
 const sourcePlants = alias(plants, "source_plants");
+
+const yieldG = sql<number | null>`(
+  select sum(${jars.dryWeightG} / (select count(*) from ${jarPlants} share where share.jar_id = ${jars.id}))
+  from ${jarPlants} join ${jars} on ${jars.id} = ${jarPlants.jarId}
+  where ${jarPlants.plantId} = ${plants.id})`;
 
 export class PlantRepository extends RecordRepository<Plant> {
   protected readonly table = plants;
@@ -79,6 +86,7 @@ export class PlantRepository extends RecordRepository<Plant> {
         ...getTableColumns(plants),
         strain: strains,
         projectName: projects.name,
+        yieldG,
         sourcePlantName: sourcePlants.name,
         latestPhotoId: selectScalar<string | null>(latestPhoto),
         openProblemCount: selectScalar<number>(openProblems),
@@ -141,6 +149,10 @@ export class PlantRepository extends RecordRepository<Plant> {
       .update(pollinations)
       .set({ motherName: name, motherStrainId: strainId })
       .where(eq(pollinations.motherPlantId, id));
+    await this.orm
+      .update(jarPlants)
+      .set({ plantName: name })
+      .where(eq(jarPlants.plantId, id));
     await super.delete(id);
   }
 }

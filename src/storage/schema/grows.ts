@@ -65,6 +65,7 @@ export const plants = sqliteTable(
     sex: text().$type<Plant["sex"]>().notNull(),
     isKeeper: integer({ mode: "boolean" }).notNull(),
     score: real(),
+    wetWeightG: real(),
     ...scheduleColumns,
     stageChanges: text({ mode: "json" }).$type<StageChange[]>().notNull(),
     stage: text().$type<Stage>().notNull(),

@@ -56,7 +56,7 @@ export function PropagationSheet({
           control={control}
           name="count"
           label="How many"
-          quantity="plantCount"
+          quantity="itemCount"
         />
       </FieldRow>
       <FieldRow>

@@ -6,11 +6,12 @@ import type { PlantSummary } from "@/domain/plant";
 import { getPlantProgress } from "@/domain/plantProgress";
 import { joinParts, MISSING_VALUE } from "@/domain/text";
 import { useStackNavigation } from "@/routes";
-import { useToday } from "@/state/hooks";
+import { useToday, useUnits } from "@/state/hooks";
 
 export function SiblingTable({ plants }: { plants: PlantSummary[] }): ReactNode {
   const navigation = useStackNavigation();
   const today = useToday();
+  const units = useUnits();
   const rows = plants.map((plant) => ({
     id: plant.id,
     cells: [
@@ -19,6 +20,7 @@ export function SiblingTable({ plants }: { plants: PlantSummary[] }): ReactNode 
         plant.sex !== "unknown" && plant.sex
       ),
       String(getPlantProgress(plant, today).flowerDay ?? MISSING_VALUE),
+      units.formatValue("weight", plant.yieldG),
       String(plant.score ?? MISSING_VALUE)
     ],
     onPress: () => navigation.navigate("Plant", { plantId: plant.id })
@@ -26,7 +28,7 @@ export function SiblingTable({ plants }: { plants: PlantSummary[] }): ReactNode 
 
   return (
     <Card title="Plants grown" subtitle="A star marks a keeper.">
-      <Table headings={["Plant", "Flower days", "Score"]} rows={rows} />
+      <Table headings={["Plant", "Flower days", "Yield", "Score"]} rows={rows} />
     </Card>
   );
 }

@@ -11,7 +11,10 @@ import { Tile, Tiles } from "@/components/layout/Tiles";
 import { RecordMenu } from "@/components/sheets/RecordMenu";
 import { useDisclosure } from "@/components/useDisclosure";
 import { sumBy } from "@/domain/collections";
+import { averageProfiles, hasRatings } from "@/domain/harvest/profile";
 import { describeStrain } from "@/domain/strain";
+import { ProfileCard } from "@/features/harvest/components/ProfileCard";
+import { YieldCard } from "@/features/harvest/components/YieldCard";
 import { useStackNavigation, type RouteProps } from "@/routes";
 import type { StrainDetail } from "@/services/genetics/strains";
 
@@ -37,6 +40,7 @@ function StrainPage({
   tree,
   offspring,
   lots,
+  jars,
   plants,
   pollinations
 }: StrainDetail): ReactNode {
@@ -94,6 +98,10 @@ function StrainPage({
               ))}
             </Row>
           </Card>
+        )}
+        <YieldCard plants={plants} />
+        {jars.some(hasRatings) && (
+          <ProfileCard title="Mean profile" profile={averageProfiles(jars)} />
         )}
         {plants.length > 0 && <SiblingTable plants={plants} />}
         {pollinations.map((pollination) => (

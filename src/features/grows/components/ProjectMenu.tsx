@@ -36,7 +36,7 @@ function describeDeletion({
     movedPlantCount > 0
       ? ` ${formatCount(movedPlantCount, "plant")} moved to another grow will lose the history recorded here.`
       : "";
-  return `This also deletes ${contents.join(", ")}, for good.${movedWarning}`;
+  return `This also deletes ${contents.join(", ")}, for good. Jars and pollinations stay.${movedWarning}`;
 }
 
 export function ProjectMenu({ project }: { project: Project }): ReactNode {

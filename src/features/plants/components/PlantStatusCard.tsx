@@ -6,17 +6,20 @@ import { Row } from "@/components/layout/Stack";
 import { Tile, Tiles } from "@/components/layout/Tiles";
 import { useDisclosure } from "@/components/useDisclosure";
 import { formatDaysAgo } from "@/domain/dateText";
-import type { PlantSummary } from "@/domain/plant";
+import { isActive, type PlantSummary } from "@/domain/plant";
 import { getPlantProgress } from "@/domain/plantProgress";
 import { describeOrigin, describeOutlook } from "@/domain/plantText";
 import { capitalizeText, formatCount, MISSING_VALUE } from "@/domain/text";
 import { ProblemFlag } from "@/features/problems/components/ProblemFlag";
-import { useToday } from "@/state/hooks";
+import { useStackNavigation } from "@/routes";
+import { useToday, useUnits } from "@/state/hooks";
 
 import { StageBar } from "./StageBar";
 import { StageChangeSheet } from "./StageChangeSheet";
 
 export function PlantStatusCard({ plant }: { plant: PlantSummary }): ReactNode {
+  const navigation = useStackNavigation();
+  const units = useUnits();
   const today = useToday();
   const stageSheet = useDisclosure();
   const { label, ageDays } = getPlantProgress(plant, today);
@@ -43,9 +46,29 @@ export function PlantStatusCard({ plant }: { plant: PlantSummary }): ReactNode {
               : MISSING_VALUE
           }
         />
+        {plant.wetWeightG !== null && (
+          <Tile
+            label="Wet weight"
+            value={units.formatValue("weight", plant.wetWeightG)}
+          />
+        )}
       </Tiles>
       <Row wrap>
         <Button fill variant="outlined" label="Change stage" onPress={stageSheet.open} />
+        {plant.stage !== "dead" && (
+          <Button
+            fill
+            variant="outlined"
+            label={isActive(plant) ? "Harvest" : "Put in jars"}
+            accessibilityLabel={isActive(plant) ? "Harvest this plant" : undefined}
+            onPress={() =>
+              navigation.navigate("HarvestForm", {
+                projectId: plant.projectId,
+                plants: [plant]
+              })
+            }
+          />
+        )}
       </Row>
       {stageSheet.isOpen && (
         <StageChangeSheet

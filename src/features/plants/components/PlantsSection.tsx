@@ -9,6 +9,7 @@ import { useDisclosure } from "@/components/useDisclosure";
 import { isActive, isFinished, type PlantSummary } from "@/domain/plant";
 import type { Project } from "@/domain/project";
 import { formatCount } from "@/domain/text";
+import { YieldCard } from "@/features/harvest/components/YieldCard";
 import { FeedCard } from "@/features/lab/components/FeedCard";
 import { useStackNavigation } from "@/routes";
 
@@ -60,25 +61,41 @@ function PlantList({
         }
         footer={
           plants.length > 0 && (
-            <Row wrap>
-              <Button fill variant="outlined" icon="plus" {...addAction} />
-              {activePlants.length > 0 && (
-                <Button
-                  fill
-                  variant="outlined"
-                  label="Change stage"
-                  onPress={stageSheet.open}
-                />
-              )}
-              {!showsFinished && finishedPlants.length > 0 && (
-                <Button
-                  fill
-                  variant="plain"
-                  label={`Show ${formatCount(finishedPlants.length, "finished plant")}`}
-                  onPress={finishedSection.open}
-                />
-              )}
-            </Row>
+            <>
+              <Row wrap>
+                <Button fill variant="outlined" icon="plus" {...addAction} />
+                {activePlants.length > 0 && (
+                  <Button
+                    fill
+                    variant="outlined"
+                    label="Change stage"
+                    onPress={stageSheet.open}
+                  />
+                )}
+                {currentPlants.length > 0 && (
+                  <Button
+                    fill
+                    variant="outlined"
+                    label="Harvest plants"
+                    onPress={() =>
+                      navigation.navigate("HarvestForm", {
+                        projectId: project.id,
+                        plants: project.perpetual ? [] : currentPlants
+                      })
+                    }
+                  />
+                )}
+                {!showsFinished && finishedPlants.length > 0 && (
+                  <Button
+                    fill
+                    variant="plain"
+                    label={`Show ${formatCount(finishedPlants.length, "finished plant")}`}
+                    onPress={finishedSection.open}
+                  />
+                )}
+              </Row>
+              <YieldCard plants={plants} />
+            </>
           )
         }
       />

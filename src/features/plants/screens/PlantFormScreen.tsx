@@ -65,7 +65,7 @@ export function PlantFormScreen({ route }: RouteProps<"PlantForm">): ReactNode {
             control={control}
             name="count"
             label="How many"
-            quantity="plantCount"
+            quantity="itemCount"
             hint="Several are numbered."
           />
         )}
@@ -90,6 +90,14 @@ export function PlantFormScreen({ route }: RouteProps<"PlantForm">): ReactNode {
           onSelect={() => setValue("stage", alignStage(getValues(), today), USER_EDIT)}
         />
       </FieldRow>
+      {plant.harvestDate !== null && (
+        <NumberField
+          control={control}
+          name="wetWeightG"
+          label="Wet weight"
+          quantity="weight"
+        />
+      )}
       <Collapsible
         label="Sex, keeper and score"
         isInitiallyOpen={!isNew}

@@ -16,6 +16,11 @@ import { NotificationBanner } from "@/features/today/components/NotificationBann
 import { QuietHoursField } from "../components/QuietHoursField";
 import { SettingChoice } from "../components/SettingChoice";
 
+const BURP_INTERVAL_OPTIONS = [4, 6, 8, 12, 24].map((value) => ({
+  value,
+  label: `${value} h`
+}));
+
 export function SettingsScreen(): ReactNode {
   return (
     <Screen overline="Your way" title="Settings">
@@ -43,6 +48,12 @@ export function SettingsScreen(): ReactNode {
         <Card title="Reminders">
           <NotificationBanner />
           <QuietHoursField />
+          <SettingChoice
+            setting="defaultBurpH"
+            label="Burp a new jar every"
+            hint="For its first week; then daily, and weekly from week 3. Applies from each jar's next burp."
+            options={BURP_INTERVAL_OPTIONS}
+          />
         </Card>
         <Card title="Appearance">
           <SettingChoice

@@ -13,6 +13,8 @@ import { useNow } from "@/state/hooks";
 
 import { REMINDER_KINDS } from "../reminderKinds";
 
+const JAR_LIST_ROUTE = { name: "Harvest", params: { screen: "HarvestHome", pop: true } };
+
 interface Props {
   reminder: Reminder;
   action: ReactNode;
@@ -22,7 +24,7 @@ export function ReminderRow({ reminder, action }: Props): ReactNode {
   const navigation = useStackNavigation();
   const now = useNow();
   const { icon, getRoute } = REMINDER_KINDS[reminder.kind];
-  const { name, params } = getRoute(reminder.id);
+  const { name, params } = reminder.mergedIds ? JAR_LIST_ROUTE : getRoute(reminder.id);
   return (
     <ListRow
       icon={icon}

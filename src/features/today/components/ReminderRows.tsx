@@ -6,6 +6,7 @@ import {
   type ReminderKind
 } from "@/domain/reminders/reminder";
 import { CollectSeedsAction } from "@/features/genetics/components/CollectSeedsAction";
+import { BurpAction } from "@/features/harvest/components/BurpButton";
 import { SoilReadyAction } from "@/features/soil/components/SoilReadyAction";
 import { TaskAction } from "@/features/tasks/components/TaskAction";
 import { useNow } from "@/state/hooks";
@@ -16,6 +17,7 @@ const ACTIONS: Record<ReminderKind, ComponentType<{ reminder: Reminder }>> = {
   task: TaskAction,
   watering: TaskAction,
   pollination: CollectSeedsAction,
+  jar: BurpAction,
   soil: SoilReadyAction
 };
 

@@ -1,0 +1,68 @@
+import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+
+import type { BurpEvent, Jar, JarSummary } from "@/domain/harvest/jar";
+import type { Plant } from "@/domain/plant";
+
+import { plants } from "../schema/grows";
+import { burps, jarPlants, jars } from "../schema/harvest";
+import { strains } from "../schema/strains";
+import { RecordRepository } from "./base";
+import { matchIfSet, selectArray } from "./expressions";
+
+export interface JarFilter {
+  id?: string;
+  strainId?: string;
+  status?: Jar["status"];
+}
+
+export class JarRepository extends RecordRepository<Jar> {
+  protected readonly table = jars;
+
+  /** Curing jars by their next burp, then cured jars, newest first. */
+  list({ id, strainId, status }: JarFilter): Promise<JarSummary[]> {
+    const plantNames = selectArray<string>(
+      sql`coalesce(${plants.name}, ${jarPlants.plantName})`,
+      sql`${jarPlants} left join ${plants} on ${plants.id} = ${jarPlants.plantId} where ${jarPlants.jarId} = ${jars.id}`
+    );
+    return this.orm
+      .select({ ...getTableColumns(jars), strainName: strains.name, plantNames })
+      .from(jars)
+      .leftJoin(strains, eq(strains.id, jars.strainId))
+      .where(
+        and(
+          matchIfSet(jars.id, id),
+          matchIfSet(jars.strainId, strainId),
+          matchIfSet(jars.status, status)
+        )
+      )
+      .orderBy(
+        sql`case ${jars.status} when 'curing' then ${jars.nextBurpAt} end nulls last`,
+        desc(jars.sealedAt),
+        sql`${jars}.rowid`
+      );
+  }
+
+  async countCured(): Promise<number> {
+    return this.orm.$count(jars, eq(jars.status, "cured"));
+  }
+
+  linkPlants(jarId: string, sourcePlants: Plant[]): Promise<void> {
+    return this.insertRows(
+      jarPlants,
+      sourcePlants.map(({ id, name }) => ({ jarId, plantId: id, plantName: name }))
+    );
+  }
+}
+
+export class BurpRepository extends RecordRepository<BurpEvent> {
+  protected readonly table = burps;
+
+  /** Newest first. */
+  listByJar(jarId: string): Promise<BurpEvent[]> {
+    return this.orm
+      .select()
+      .from(burps)
+      .where(eq(burps.jarId, jarId))
+      .orderBy(desc(burps.at));
+  }
+}
