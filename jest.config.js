@@ -11,7 +11,6 @@ const ES_MODULE_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "@reduxjs",
-  "@shopify",
   "immer",
   "react-redux",
   "color"

@@ -9,5 +9,3 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default
 );
-// FlashList renders only after native layout; FlatList takes the same props.
-jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, Keyboard, StyleSheet, View } from "react-native";
 
 import { CARD_GAP, CONTENT_COLUMN } from "@/theme/tokens";
 
@@ -8,10 +7,10 @@ import { Text } from "../Text";
 import { BODY_STYLE } from "./ScrollBody";
 import { Stack } from "./Stack";
 
-interface Props<Item> extends Pick<
-  FlashListProps<Item>,
-  "getItemType" | "numColumns" | "onEndReached"
-> {
+/** About one screen of cards. */
+const ROWS_PER_BATCH = 5;
+
+interface Props<Item> {
   items: readonly Item[];
   renderItem: (item: Item) => ReactElement;
   /** Consecutive items with the same heading form a section. */
@@ -20,6 +19,8 @@ interface Props<Item> extends Pick<
   footer?: ReactNode;
   empty?: ReactElement;
   gap?: number;
+  columnCount?: number;
+  onEndReached?: () => void;
 }
 
 /** The virtualized counterpart of `ScrollBody`. */
@@ -31,14 +32,15 @@ export function ListBody<Item extends { id: string }>({
   footer,
   empty,
   gap = CARD_GAP,
-  ...listProps
+  columnCount = 1,
+  onEndReached
 }: Props<Item>): ReactNode {
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     const heading = getHeading?.(item);
     const previousItem = items[index - 1];
     const startsSection = heading !== (previousItem && getHeading?.(previousItem));
     return (
-      <View style={{ paddingBottom: gap }}>
+      <View style={{ width: `${100 / columnCount}%`, paddingBottom: gap }}>
         {startsSection && (
           <Text role="heading" variant="section" style={styles.heading}>
             {heading}
@@ -50,30 +52,26 @@ export function ListBody<Item extends { id: string }>({
   }
 
   return (
-    <View style={styles.column}>
-      <FlashList
-        {...listProps}
-        data={items}
-        keyExtractor={(item) => item.id}
-        renderItem={renderRow}
-        ListHeaderComponent={
-          header ? <Stack style={styles.section}>{header}</Stack> : null
-        }
-        ListEmptyComponent={empty && <View style={styles.section}>{empty}</View>}
-        ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}
-        contentContainerStyle={BODY_STYLE}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        // The default anchors the scroll position, which hides a record added at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReachedThreshold={1.5}
-      />
-    </View>
+    <FlatList
+      data={items}
+      renderItem={renderRow}
+      numColumns={columnCount}
+      ListHeaderComponent={header ? <Stack style={styles.section}>{header}</Stack> : null}
+      ListEmptyComponent={empty && <View style={styles.section}>{empty}</View>}
+      ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}
+      contentContainerStyle={[CONTENT_COLUMN, BODY_STYLE]}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      initialNumToRender={ROWS_PER_BATCH}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      updateCellsBatchingPeriod={16}
+      windowSize={4}
+      onEndReached={onEndReached && (() => onEndReached())}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  column: { ...CONTENT_COLUMN, flex: 1 },
   heading: { paddingTop: 4, paddingBottom: 8 },
   section: { paddingBottom: CARD_GAP }
 });

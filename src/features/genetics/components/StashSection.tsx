@@ -15,7 +15,7 @@ export function StashSection(): ReactNode {
       <RecordList
         items={useListLotsQuery()}
         getHeading={({ kind }) => LOT_KINDS[kind]}
-        renderItem={(lot) => <LotCard key={lot.id} lot={lot} />}
+        renderItem={(lot) => <LotCard lot={lot} />}
         empty={{
           icon: "seed-outline",
           title: "The stash is empty",

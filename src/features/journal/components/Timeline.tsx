@@ -42,7 +42,7 @@ export function Timeline({
         <ListBody
           gap={8}
           items={buildTimeline(pages.flat(), visibleMilestones, query.hasNextPage)}
-          getItemType={(row) => row.rowType}
+
           getHeading={({ date }) => capitalizeText(formatRelativeDate(date, today))}
           renderItem={(row) =>
             row.rowType === "entry" ? (

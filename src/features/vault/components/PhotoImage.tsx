@@ -25,7 +25,7 @@ export function PhotoImage({
 }: Props): ReactNode {
   const styles = useStyles();
   const uri = useServices().vault.getUri(id, variant);
-  // Holds the URI rather than a flag, because list cells are recycled.
+
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const handleError = useCallback(() => setFailedUri(uri), [uri]);
 

@@ -65,7 +65,7 @@ export function VaultScreen({ navigation, route }: RouteProps<"Vault">): ReactNo
         <QueryView query={query}>
           {({ pages }) => (
             <ListBody
-              numColumns={3}
+              columnCount={3}
               gap={0}
               items={pages.flat()}
               renderItem={({ id, at }) => (
