@@ -1,11 +1,3 @@
-import {
-  backupDatabaseAsync,
-  deserializeDatabaseAsync,
-  openDatabaseAsync
-} from "expo-sqlite";
-
-import { DATABASE_FILE_NAME } from "@/device/expo/database";
-
 import { loadDemoDiary } from "./demo";
 import type { DevDevice } from "./device";
 
@@ -17,6 +9,7 @@ export interface DevControls {
   loadDemoDiary(): Promise<void>;
   /** Replaces the database with a serialized one. The app shows it after a reload. */
   loadDatabase(bytes: Uint8Array): Promise<void>;
+  serializeDatabase(): Promise<Uint8Array>;
 }
 
 declare global {
@@ -26,19 +19,17 @@ declare global {
 }
 
 export function createDevControls(device: DevDevice): DevControls {
+  const { clock, database, lifecycle, notifier } = device;
   return {
     device,
     moveClock(time) {
-      device.clock.setTime(time === null ? new Date() : new Date(time));
-      device.notifier.deliverDue(device.clock.getNow());
-      device.lifecycle.emit("active");
+      clock.setTime(time === null ? new Date() : new Date(time));
+      notifier.deliverDue(clock.getNow());
+      lifecycle.emit("active");
     },
     loadDemoDiary: () => loadDemoDiary(device),
-    async loadDatabase(bytes) {
-      await backupDatabaseAsync({
-        sourceDatabase: await deserializeDatabaseAsync(bytes),
-        destDatabase: await openDatabaseAsync(DATABASE_FILE_NAME)
-      });
-    }
+    loadDatabase: async (bytes) =>
+      (await database.open()).copyFrom(await database.deserialize(bytes)),
+    serializeDatabase: async () => (await database.open()).serialize()
   };
 }

@@ -1,5 +1,4 @@
 import type { Device } from "@/device";
-import { createDatabaseDriver } from "@/device/expo/database";
 import { imageEncoder } from "@/device/expo/imageEncoder";
 import { imagePicker } from "@/device/expo/imagePicker";
 import { locator } from "@/device/expo/location";
@@ -7,6 +6,8 @@ import { random } from "@/device/expo/system";
 
 import { createStandIns, type StandIns } from "./standIns";
 import { browserCache } from "./standIns/cache";
+import { browserDatabase } from "./standIns/database";
+import { browserDocuments } from "./standIns/documents";
 import { createBrowserFileStore } from "./standIns/files";
 import { browserPrinter, PictureViewfinder } from "./standIns/labels";
 
@@ -18,7 +19,8 @@ export function createDevDevice(): DevDevice {
   return {
     ...standIns,
     cache: browserCache,
-    database: createDatabaseDriver(),
+    database: browserDatabase,
+    documents: browserDocuments,
     files: createBrowserFileStore(),
     imageEncoder,
     imagePicker: {

@@ -53,6 +53,7 @@ export type StackParams = {
   MoreHome: undefined;
   Settings: undefined;
   Privacy: undefined;
+  Backup: undefined;
 };
 
 export type RouteName = keyof StackParams;

@@ -1,10 +1,29 @@
 import type { FileCache } from "@/device/files";
 
-import { deleteEntry } from "./files";
+export async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
 
-/** In a browser, the pickers and the image encoder return blob URLs instead of files. */
+/** In a browser, temporary files are blob URLs. */
 export const browserCache: FileCache = {
-  readFile: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+  readFile: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
   deleteFile: async (uri) => URL.revokeObjectURL(uri),
-  clear: () => deleteEntry("cache")
+  async openReader(uri) {
+    const blob = await readBlob(uri);
+    return {
+      size: blob.size,
+      read: async (offset, length) =>
+        new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+      close: () => undefined
+    };
+  },
+  async createWriter() {
+    const parts: Blob[] = [];
+    return {
+      write: async (bytes) => void parts.push(new Blob([bytes])),
+      close: async () => URL.createObjectURL(new Blob(parts))
+    };
+  },
+  // Blob URLs end with the page.
+  clear: async () => undefined
 };

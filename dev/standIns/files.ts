@@ -17,7 +17,7 @@ function ignoreNotFound(error: unknown): null {
   throw error;
 }
 
-export async function getFileHandle(
+async function getFileHandle(
   path: string,
   options?: FileSystemGetFileOptions
 ): Promise<FileSystemFileHandle> {
@@ -25,7 +25,7 @@ export async function getFileHandle(
   return directory.getFileHandle(name, options);
 }
 
-export async function deleteEntry(path: string): Promise<void> {
+async function deleteEntry(path: string): Promise<void> {
   const [directory, name] = await resolvePath(path);
   await directory.removeEntry(name, { recursive: true }).catch(ignoreNotFound);
 }
@@ -49,6 +49,18 @@ export function createBrowserFileStore(): FileStore {
       const stream = await (await getFileHandle(path, { create: true })).createWritable();
       await stream.write(bytes);
       await stream.close();
+    },
+    async moveFile(fromPath, toPath) {
+      const file = await (await getFileHandle(fromPath)).getFile();
+      await this.writeFile(toPath, new Uint8Array(await file.arrayBuffer()));
+      await deleteEntry(fromPath);
+    },
+    async getFileSize(path) {
+      return (await this.readFile(path))?.length ?? null;
+    },
+    async getFreeBytes() {
+      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
     },
     deleteFile: deleteEntry,
     deleteDirectory: deleteEntry

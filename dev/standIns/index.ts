@@ -1,6 +1,7 @@
 import type { Device } from "@/device";
 
 import { ManualAuthenticator } from "./authenticator";
+import { webCipher } from "./cipher";
 import { AdjustableClock } from "./clock";
 import type { KeyValueStore } from "./keyValueStore";
 import { ManualLifecycle } from "./lifecycle";
@@ -8,7 +9,7 @@ import { SimulatedNotifier } from "./notifier";
 import { createSecretStore } from "./secrets";
 import { Toggles } from "./toggles";
 
-export interface StandIns extends Pick<Device, "screenPrivacy" | "secrets"> {
+export interface StandIns extends Pick<Device, "cipher" | "screenPrivacy" | "secrets"> {
   authenticator: ManualAuthenticator;
   clock: AdjustableClock;
   lifecycle: ManualLifecycle;
@@ -21,6 +22,7 @@ export function createStandIns(store: KeyValueStore): StandIns {
   const toggles = new Toggles(store);
   return {
     authenticator: new ManualAuthenticator(toggles),
+    cipher: webCipher,
     clock: new AdjustableClock(store),
     lifecycle: new ManualLifecycle(),
     notifier: new SimulatedNotifier(store, toggles),

@@ -7,6 +7,10 @@ export class ManualLifecycle extends Emitter<AppActivity> implements Lifecycle {
     alert("A phone opens its settings here. Use the dev panel to change permissions.");
   }
 
+  setKeepAwake(): void {
+    // A browser tab keeps running while the screen is off.
+  }
+
   hideSplashScreen(): void {
     // A browser has no splash screen.
   }

@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import { readFile } from "node:fs/promises";
 
 import type { AppActivity } from "@/device/system";
 
@@ -54,6 +55,21 @@ export class AppDriver {
       this.tap(name)
     ]);
     await chooser.setFiles(files);
+  }
+
+  /** Presses the control `name` and returns the file that it downloads. */
+  async download(
+    name: string
+  ): Promise<{ name: string; mimeType: string; buffer: Buffer }> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent("download"),
+      this.tap(name)
+    ]);
+    return {
+      name: download.suggestedFilename(),
+      mimeType: "application/octet-stream",
+      buffer: await readFile(await download.path())
+    };
   }
 
   listNotificationTimes(): Promise<string[]> {

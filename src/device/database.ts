@@ -5,9 +5,18 @@ export interface SqlConnection {
   runQuery(statement: string, parameters?: SqlValue[]): Promise<SqlValue[][]>;
   /** Runs any number of statements that have no parameters. */
   runScript(script: string): Promise<void>;
+  serialize(): Promise<Uint8Array>;
+  /** Overwrites this database with `source`, atomically. Android does not report a failure. */
+  copyFrom(source: SqlConnection): Promise<void>;
   close(): Promise<void>;
 }
 
 export interface DatabaseDriver {
   open(): Promise<SqlConnection>;
+  /** Opens a serialized database in memory. */
+  deserialize(bytes: Uint8Array): Promise<SqlConnection>;
+  /** Renames the closed database, so that the next `open` creates a new one. */
+  moveAside(): Promise<void>;
+  /** Deletes the closed database, and those that were moved aside. */
+  deleteAll(): Promise<void>;
 }

@@ -1,4 +1,6 @@
+import type { Cipher } from "./cipher";
 import type { DatabaseDriver } from "./database";
+import type { Documents } from "./documents";
 import type { FileCache, FileStore } from "./files";
 import type { ImageEncoder, ImagePicker } from "./images";
 import type { Printer, Scanner } from "./labels";
@@ -11,8 +13,10 @@ import type { Clock, Lifecycle, Random } from "./system";
 export interface Device {
   authenticator: Authenticator;
   cache: FileCache;
+  cipher: Cipher;
   clock: Clock;
   database: DatabaseDriver;
+  documents: Documents;
   files: FileStore;
   imageEncoder: ImageEncoder;
   imagePicker: ImagePicker;

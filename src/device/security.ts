@@ -7,7 +7,11 @@ export interface Authenticator {
   authenticate(promptMessage: string): Promise<boolean>;
 }
 
-export const SECRET_KEYS = ["lockSettings", "hasRequestedNotifications"] as const;
+export const SECRET_KEYS = [
+  "lockSettings",
+  "hasRequestedNotifications",
+  "backupPasswordCheck"
+] as const;
 export type SecretKey = (typeof SECRET_KEYS)[number];
 
 export interface SecretStore {

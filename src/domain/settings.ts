@@ -1,3 +1,4 @@
+import type { Instant } from "./calendar";
 import { DEFAULT_LOCK_SETTINGS, type LockSettings } from "./lock";
 import type { QuietHours } from "./reminders/quietHours";
 
@@ -19,6 +20,11 @@ export interface Settings extends UnitSettings, LockSettings {
   quietHours: QuietHours;
   defaultBurpH: number;
   lastTab: TabName;
+  lastBackupAt: Instant | null;
+  /** The time of the first change that no backup holds. */
+  firstUnsavedChangeAt: Instant | null;
+  /** Set by each restore, which reads it back to confirm that the copy took effect. */
+  restoreId: string | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -29,5 +35,8 @@ export const DEFAULT_SETTINGS: Settings = {
   themeMode: "system",
   quietHours: { start: { hours: 22, minutes: 0 }, end: { hours: 7, minutes: 0 } },
   defaultBurpH: 8,
-  lastTab: "Grows"
+  lastTab: "Grows",
+  lastBackupAt: null,
+  firstUnsavedChangeAt: null,
+  restoreId: null
 };

@@ -14,6 +14,7 @@ import { AppNavigator } from "./AppNavigator";
 export function Root(): ReactNode {
   const { lifecycle } = useDevice();
   const status = useAppSelector((state) => state.diary.status);
+  const openCount = useAppSelector((state) => state.diary.openCount);
   const isLoaded = useAppFonts() && status !== "opening";
 
   useEffect(() => {
@@ -26,7 +27,11 @@ export function Root(): ReactNode {
       <CrashBoundary>
         <FeedbackProvider>
           <UnprotectedNotice />
-          {status === "ready" ? <AppNavigator /> : <RecoveryScreen failure={status} />}
+          {status === "ready" ? (
+            <AppNavigator key={openCount} />
+          ) : (
+            <RecoveryScreen failure={status} />
+          )}
         </FeedbackProvider>
       </CrashBoundary>
     </LockGate>

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import { BackupScreen } from "@/features/backup/screens/BackupScreen";
 import { GeneticsScreen } from "@/features/genetics/screens/GeneticsScreen";
 import { PollinationScreen } from "@/features/genetics/screens/PollinationScreen";
 import { StrainScreen } from "@/features/genetics/screens/StrainScreen";
@@ -65,5 +66,6 @@ export const SCREEN_GETTERS: {
   Scan: () => ScanScreen,
   MoreHome: () => MoreScreen,
   Settings: () => SettingsScreen,
-  Privacy: () => PrivacyScreen
+  Privacy: () => PrivacyScreen,
+  Backup: () => BackupScreen
 };

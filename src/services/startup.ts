@@ -38,6 +38,8 @@ export async function loadDiary({
     await lock.loadSettings(settings);
     return { status: "ready", settings };
   } catch (error) {
+    // The header may have opened although the tables are unreadable.
+    await storage.close();
     await lock.loadSettings(null);
     return { status: classifyFailure(error), settings: DEFAULT_SETTINGS };
   }

@@ -15,6 +15,7 @@ export const ALL_TAGS = [
   "Stash",
   "Pollination",
   "Jar",
+  "Settings",
   "Device"
 ] as const;
 export type Tag = (typeof ALL_TAGS)[number];

@@ -7,9 +7,15 @@ import { loadDiary, type OpenResult } from "@/services/startup";
 interface DiaryState {
   status: "opening" | OpenResult["status"];
   settings: Settings;
+  /** Increases with each opening, and keys the navigator. */
+  openCount: number;
 }
 
-const initialState: DiaryState = { status: "opening", settings: DEFAULT_SETTINGS };
+const initialState: DiaryState = {
+  status: "opening",
+  settings: DEFAULT_SETTINGS,
+  openCount: 0
+};
 
 export const openDiary = createAsyncThunk<OpenResult, void, { extra: Services }>(
   "diary/open",
@@ -26,7 +32,10 @@ export const diarySlice = createSlice({
     }
   },
   extraReducers: (builder) =>
-    builder.addCase(openDiary.fulfilled, (_state, { payload }) => payload)
+    builder.addCase(openDiary.fulfilled, ({ openCount }, { payload }) => ({
+      ...payload,
+      openCount: openCount + 1
+    }))
 });
 
 export const { mergeSettings } = diarySlice.actions;

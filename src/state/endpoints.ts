@@ -5,10 +5,11 @@ import type { Repositories } from "@/storage/repositories";
 import { getNextCursor, type Cursor } from "@/storage/repositories/paging";
 
 import type { EndpointError, Tag } from "./api";
+import { commitChange } from "./events";
 
 type QueryFunction<Result, Argument> = (
   argument: Argument,
-  context: { extra: unknown }
+  context: { extra: unknown; dispatch: (action: { type: string }) => unknown }
 ) => Promise<{ data: Result } | { error: EndpointError }>;
 
 interface ReadDefinition<Result, Argument> {
@@ -106,9 +107,14 @@ export function defineAction<Result, Argument = void>(
   tags: readonly Tag[],
   action: (services: Services, argument: Argument) => Promise<Result>
 ): WriteDefinition<Result, NoInfer<Argument>> {
+  const runAction = createQueryFunction(action);
   return {
     invalidatesTags: (_result, error) => (error ? [] : tags),
-    queryFn: createQueryFunction(action)
+    async queryFn(argument, context) {
+      const result = await runAction(argument, context);
+      if ("data" in result && tags.length > 0) context.dispatch(commitChange());
+      return result;
+    }
   };
 }
 

@@ -1,8 +1,6 @@
 import {
-  createAction,
   createListenerMiddleware,
   isAnyOf,
-  isFulfilled,
   type Middleware,
   type UnknownAction
 } from "@reduxjs/toolkit";
@@ -11,20 +9,12 @@ import type { Services } from "@/services";
 import { sweepTemporaryFiles } from "@/services/vault/importPhotos";
 
 import { api } from "./api";
-import { openDiary } from "./diarySlice";
+import { mergeSettings, openDiary } from "./diarySlice";
+import { commitChange, enterForeground } from "./events";
 import { setReconcileResult } from "./notificationsSlice";
 
 /** Lets the screen that an action refreshes finish its reads and render first. */
 const MAINTENANCE_DELAY_MS = 300;
-
-export const enterForeground = createAction("app/enterForeground");
-
-function isCompletedMutation(action: UnknownAction): action is UnknownAction {
-  return (
-    isFulfilled(action) &&
-    (action.meta.arg as { type?: string } | undefined)?.type === "mutation"
-  );
-}
 
 function isDiaryOpened(action: UnknownAction): action is UnknownAction {
   return openDiary.fulfilled.match(action) && action.payload.status === "ready";
@@ -48,7 +38,7 @@ export function createMaintenanceMiddleware(services: Services): Middleware {
   });
 
   startListening({
-    matcher: isAnyOf(isDiaryOpened, isCompletedMutation, enterForeground),
+    matcher: isAnyOf(isDiaryOpened, commitChange, mergeSettings, enterForeground),
     async effect(_action, { cancelActiveListeners, delay, dispatch }) {
       cancelActiveListeners();
       await delay(MAINTENANCE_DELAY_MS);
@@ -58,6 +48,23 @@ export function createMaintenanceMiddleware(services: Services): Middleware {
           .then((result) => dispatch(setReconcileResult(result))),
         services.vault.purgeDeletedPhotos()
       ]);
+    }
+  });
+
+  startListening({
+    actionCreator: commitChange,
+    async effect(_action, { cancelActiveListeners, delay, dispatch }) {
+      cancelActiveListeners();
+      await delay(MAINTENANCE_DELAY_MS);
+      const { storage, device } = services;
+      const { firstUnsavedChangeAt } = await storage.read(({ settings }) =>
+        settings.get()
+      );
+      if (firstUnsavedChangeAt !== null) return;
+      await storage.write(({ settings }) =>
+        settings.update({ firstUnsavedChangeAt: device.clock.getNow().toISOString() })
+      );
+      dispatch(api.util.invalidateTags(["Settings"]));
     }
   });
 

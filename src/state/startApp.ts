@@ -5,7 +5,7 @@ import type { Services } from "@/services";
 import { api } from "./api";
 import { setTime } from "./clockSlice";
 import { openDiary } from "./diarySlice";
-import { enterForeground } from "./maintenance";
+import { enterForeground } from "./events";
 import type { AppDispatch } from "./store";
 
 /** Opens the diary and connects the store to the device's events. Returns a stop function. */

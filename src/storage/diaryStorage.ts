@@ -1,4 +1,5 @@
 import type { Repositories } from "./repositories";
+import type { OpenDatabase, Snapshot } from "./snapshot";
 
 export type StorageOperation<Result> = (repositories: Repositories) => Promise<Result>;
 
@@ -12,4 +13,10 @@ export interface DiaryStorage {
   read<Result>(operation: StorageOperation<Result>): Promise<Result>;
   /** Runs `operation` in one transaction, which is rolled back if it rejects. */
   write<Result>(operation: StorageOperation<Result>): Promise<Result>;
+  isOpen(): boolean;
+  isCorrupt(): Promise<boolean>;
+  takeSnapshot(): Promise<Snapshot>;
+  /** Replaces every record in one step. A database that is not open is moved aside first. */
+  replaceWith(snapshot: OpenDatabase): Promise<void>;
+  close(): Promise<void>;
 }

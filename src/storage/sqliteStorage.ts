@@ -1,15 +1,17 @@
-import type { DatabaseDriver, SqlConnection } from "@/device/database";
+import type { DatabaseDriver } from "@/device/database";
 
 import type { DiaryStorage, StorageOperation } from "./diaryStorage";
 import { migrateDatabase, readSchemaVersion } from "./migrate";
-import { createRepositories, type Repositories } from "./repositories";
+import { createRepositories } from "./repositories";
+import {
+  copySnapshot,
+  isCorrupt,
+  takeSnapshot,
+  type OpenDatabase,
+  type Snapshot
+} from "./snapshot";
 import { TaskQueue } from "./taskQueue";
 import { runTransaction } from "./transaction";
-
-interface OpenDatabase {
-  connection: SqlConnection;
-  repositories: Repositories;
-}
 
 /** Reads share the write queue, because a query issued during a transaction would join it. */
 export class SqliteStorage implements DiaryStorage {
@@ -41,6 +43,35 @@ export class SqliteStorage implements DiaryStorage {
     return this.runExclusive(({ connection, repositories }) =>
       runTransaction(connection, () => operation(repositories))
     );
+  }
+
+  isOpen(): boolean {
+    return this.database !== null;
+  }
+
+  isCorrupt(): Promise<boolean> {
+    return this.runExclusive(({ connection }) => isCorrupt(connection));
+  }
+
+  takeSnapshot(): Promise<Snapshot> {
+    return this.runExclusive(takeSnapshot);
+  }
+
+  replaceWith(snapshot: OpenDatabase): Promise<void> {
+    return this.queue.enqueue(async () => {
+      if (this.database) return copySnapshot(snapshot, this.database.connection);
+
+      await this.driver.moveAside();
+      const connection = await this.driver.open();
+      await copySnapshot(snapshot, connection).finally(() => connection.close());
+    });
+  }
+
+  close(): Promise<void> {
+    return this.queue.enqueue(async () => {
+      await this.database?.connection.close();
+      this.database = null;
+    });
   }
 
   private runExclusive<Result>(

@@ -1,10 +1,12 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
+import { createDatabaseDriver } from "@/device/expo/database";
 import { cache, createFileStore } from "@/device/expo/files";
 import { preparePrivateDirectory } from "@/device/expo/privateDirectory";
 
 const mockExcludeFromBackup = jest.fn();
 
+jest.mock("expo-sqlite", () => ({}));
 // expo-file-system runs on the in-memory mock that it ships for Jest.
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
@@ -36,4 +38,33 @@ test("clearing the cache deletes the picker's copies", async () => {
   copy.create({ intermediates: true });
   await cache.clear();
   expect(copy.exists).toBe(false);
+});
+
+describe("the database files", () => {
+  const directory = new Directory(Paths.document, "database");
+  const driver = createDatabaseDriver(directory);
+  const listNames = () =>
+    directory
+      .list()
+      .map(({ name }) => name)
+      .sort();
+
+  beforeEach(async () => {
+    for (const name of ["cloche.db", "cloche.db-journal"])
+      new File(directory, name).create({ intermediates: true, overwrite: true });
+    await driver.moveAside();
+  });
+  afterEach(() => directory.delete());
+
+  test("are moved aside together", () => {
+    expect(listNames()).toEqual([
+      expect.stringMatching(/unreadable-\d+$/),
+      expect.stringMatching(/unreadable-\d+-journal$/)
+    ]);
+  });
+
+  test("are deleted even after being moved aside", async () => {
+    await driver.deleteAll();
+    expect(listNames()).toEqual([]);
+  });
 });

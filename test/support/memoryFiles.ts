@@ -1,5 +1,13 @@
-import type { FileCache, FileStore } from "@/device/files";
-import type { Bytes } from "@/domain/bytes";
+import type { ByteReader, FileCache, FileStore, FileWriter } from "@/device/files";
+import { concatBytes, type Bytes } from "@/domain/bytes";
+
+export function createBytesReader(bytes: Bytes): ByteReader {
+  return {
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+    close: () => undefined
+  };
+}
 
 /** Serves as both the `FileStore` and the `FileCache`; use one instance for each. */
 export class MemoryFiles implements FileStore, FileCache {
@@ -34,6 +42,31 @@ export class MemoryFiles implements FileStore, FileCache {
   async deleteDirectory(directory: string) {
     for (const name of await this.listFiles(directory))
       this.contents.delete(`${directory}/${name}`);
+  }
+
+  async moveFile(fromPath: string, toPath: string) {
+    this.contents.set(toPath, await this.readFile(fromPath));
+    this.contents.delete(fromPath);
+  }
+
+  async getFileSize(path: string) {
+    return this.contents.get(path)?.length ?? null;
+  }
+
+  async getFreeBytes() {
+    return Infinity;
+  }
+
+  async openReader(path: string) {
+    return createBytesReader(await this.readFile(path));
+  }
+
+  async createWriter(path: string): Promise<FileWriter> {
+    const parts: Bytes[] = [];
+    return {
+      write: async (bytes) => void parts.push(bytes.slice()),
+      close: () => this.writeFile(path, concatBytes(parts)).then(() => path)
+    };
   }
 
   async clear() {

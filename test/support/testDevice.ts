@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 
 import type { Device } from "@/device";
 import type { LatitudeResult } from "@/device/location";
@@ -40,7 +40,17 @@ export function createTestDevice() {
     locator: {
       readLatitude: async (): Promise<LatitudeResult> => ({ status: "denied" })
     },
-    random: { createId: (): string => randomUUID() }
+    random: {
+      createId: (): string => randomUUID(),
+      createBytes: (length: number) => new Uint8Array(randomBytes(length))
+    },
+    documents: {
+      pickDocument: async () => null,
+      saveToDirectory: async () => null,
+      share: async () => undefined
+    },
+    printer: { printHtml: async () => undefined },
+    scanner: { requestPermission: async () => false, Viewfinder: () => null }
   } satisfies Device;
 }
 

@@ -1,13 +1,10 @@
 import type { ReactNode } from "react";
 
+import type { ProgressState } from "@/services/progressTracker";
+
 import { LevelBar } from "../charts/SegmentBar";
 import { Stack } from "../layout/Stack";
 import { Text } from "../Text";
-
-export interface ProgressState {
-  label: string;
-  fraction: number;
-}
 
 export function Progress({ label, fraction }: ProgressState): ReactNode {
   return (

@@ -1,30 +1,26 @@
-import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { File, type Directory } from "expo-file-system";
 
-import type { DatabaseDriver, SqlConnection, SqlValue } from "../database";
+import type { DatabaseDriver } from "../database";
+import { DATABASE_FILE_NAME, deserializeConnection, openConnection } from "./sqlite";
 
-export const DATABASE_FILE_NAME = "cloche.db";
+/** A rollback journal must stay beside its database, or SQLite would apply it to the new one. */
+const FILE_SUFFIXES = ["-journal", ""];
 
-function wrapDatabase(database: SQLiteDatabase): SqlConnection {
+export function createDatabaseDriver(directory: Directory): DatabaseDriver {
   return {
-    async runQuery(source, parameters = []) {
-      const statement = await database.prepareAsync(source);
-      try {
-        const result =
-          await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        // Finalizing a failed statement rejects too, which would mask the original error.
-        await statement.finalizeAsync().catch(() => undefined);
+    open: () => openConnection(directory.uri),
+    deserialize: deserializeConnection,
+    async moveAside() {
+      const newName = `${DATABASE_FILE_NAME}.unreadable-${Date.now()}`;
+      for (const suffix of FILE_SUFFIXES) {
+        const file = new File(directory, DATABASE_FILE_NAME + suffix);
+        if (file.exists) file.rename(newName + suffix);
       }
     },
-    runScript: (script) => database.execAsync(script),
-    close: () => database.closeAsync()
-  };
-}
-
-export function createDatabaseDriver(directory?: string): DatabaseDriver {
-  return {
-    open: async () =>
-      wrapDatabase(await openDatabaseAsync(DATABASE_FILE_NAME, {}, directory))
+    async deleteAll() {
+      for (const entry of directory.list()) {
+        if (entry.name.startsWith(DATABASE_FILE_NAME)) entry.delete();
+      }
+    }
   };
 }

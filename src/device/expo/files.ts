@@ -1,9 +1,17 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 import type { FileCache, FileStore } from "../files";
 
+const OUTGOING_DIRECTORY = "Outgoing";
+
 /** The cache subdirectories in which libraries leave copies of the user's files. */
-const CACHE_DIRECTORIES = ["ImagePicker", "ImageManipulator"];
+const CACHE_DIRECTORIES = [
+  "ImagePicker",
+  "ImageManipulator",
+  "DocumentPicker",
+  "Print",
+  OUTGOING_DIRECTORY
+];
 
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
@@ -26,6 +34,16 @@ export function createFileStore(root: Directory): FileStore {
       file.create({ intermediates: true, overwrite: true });
       file.write(bytes);
     },
+    async moveFile(fromPath, toPath) {
+      const destination = new File(root, toPath);
+      destination.parentDirectory.create({ idempotent: true });
+      await new File(root, fromPath).move(destination, { overwrite: true });
+    },
+    async getFileSize(path) {
+      const file = new File(root, path);
+      return file.exists ? file.size : null;
+    },
+    getFreeBytes: async () => Paths.availableDiskSpace,
     deleteFile: async (path) => deleteIfExists(new File(root, path)),
     deleteDirectory: async (path) => deleteIfExists(new Directory(root, path))
   };
@@ -34,6 +52,31 @@ export function createFileStore(root: Directory): FileStore {
 export const cache: FileCache = {
   readFile: (uri) => new File(uri).bytes(),
   deleteFile: async (uri) => deleteIfExists(new File(uri)),
+  async openReader(uri) {
+    const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    return {
+      size: file.size,
+      async read(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      close: () => handle.close()
+    };
+  },
+  async createWriter(name) {
+    const file = new File(Paths.cache, OUTGOING_DIRECTORY, name);
+    // Opening for writing does not truncate, so the file is recreated first.
+    file.create({ intermediates: true, overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    return {
+      write: async (bytes) => handle.writeBytes(bytes),
+      async close() {
+        handle.close();
+        return file.uri;
+      }
+    };
+  },
   async clear() {
     for (const name of CACHE_DIRECTORIES)
       deleteIfExists(new Directory(Paths.cache, name));

@@ -1,7 +1,9 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
 
 import type { Device } from "..";
+import { cipher } from "./cipher";
 import { createDatabaseDriver } from "./database";
+import { documents } from "./documents";
 import { cache, createFileStore } from "./files";
 import { imageEncoder } from "./imageEncoder";
 import { imagePicker } from "./imagePicker";
@@ -18,8 +20,10 @@ export function createExpoDevice(): Device {
   return {
     authenticator,
     cache,
+    cipher,
     clock,
-    database: createDatabaseDriver(privateDirectory.uri),
+    database: createDatabaseDriver(privateDirectory),
+    documents,
     files: createFileStore(privateDirectory),
     imageEncoder,
     imagePicker,

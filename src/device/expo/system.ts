@@ -1,4 +1,5 @@
-import { randomUUID } from "expo-crypto";
+import { getRandomValues, randomUUID } from "expo-crypto";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { hide } from "expo-splash-screen";
 import { AppState, Linking } from "react-native";
 
@@ -9,7 +10,10 @@ export const clock: Clock = {
   getMonotonicMs: () => performance.now()
 };
 
-export const random: Random = { createId: () => randomUUID() };
+export const random: Random = {
+  createId: () => randomUUID(),
+  createBytes: (length) => getRandomValues(new Uint8Array(length))
+};
 
 export const lifecycle: Lifecycle = {
   subscribe(listener) {
@@ -19,5 +23,7 @@ export const lifecycle: Lifecycle = {
     return () => subscription.remove();
   },
   hideSplashScreen: () => hide(),
+  setKeepAwake: (isEnabled) =>
+    void (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
   openSystemSettings: () => void Linking.openSettings()
 };

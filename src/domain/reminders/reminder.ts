@@ -12,7 +12,8 @@ import { groupBy, listKeys } from "../collections";
 import { formatDateTime, formatRelativeDate } from "../dateText";
 import { compareText, formatCount } from "../text";
 
-export type ReminderKind = "task" | "watering" | "soil" | "pollination" | "jar";
+export type ReminderKind =
+  "task" | "watering" | "soil" | "pollination" | "jar" | "backup";
 
 export interface ReminderTarget {
   kind: ReminderKind;
@@ -27,6 +28,8 @@ export interface Reminder extends ReminderTarget {
   /** Due for the whole local date of `dueAt`, which is that date's `REMINDER_TIME`. */
   isAllDay: boolean;
   isRepeating: boolean;
+  /** Shown in Today, but never as a notification. */
+  isSilent?: boolean;
   /** Set when one row in Today stands for several records. */
   mergedIds?: string[];
 }

@@ -9,6 +9,7 @@ export const settingsApi = api.injectEndpoints({
       ...defineWrite([], ({ settings }, changes: Partial<Settings>) =>
         settings.update(changes)
       ),
+      invalidatesTags: ["Settings"],
       onQueryStarted: (changes, { dispatch, queryFulfilled }) =>
         queryFulfilled.then(
           () => void dispatch(mergeSettings(changes)),

@@ -10,6 +10,7 @@ export const { useListRemindersQuery } = api.injectEndpoints({
         [
           "Task",
           "Soil",
+          "Settings",
           "Jar",
           "Pollination",
           "Strain",

@@ -25,6 +25,10 @@ export const REMINDER_KINDS: Record<ReminderKind, ReminderPresentation> = {
     icon: "archive-outline",
     getRoute: (jarId) => ({ name: "Jar", params: { jarId } })
   },
+  backup: {
+    icon: "content-save-outline",
+    getRoute: () => ({ name: "Backup", params: undefined })
+  },
   soil: {
     icon: "shovel",
     getRoute: (batchId) => ({ name: "SoilBatch", params: { batchId } })

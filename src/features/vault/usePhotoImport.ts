@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
-import type { ProgressState } from "@/components/feedback/Progress";
 import type { ImageSource, PickedImage } from "@/device/images";
+import type { ProgressState } from "@/services/progressTracker";
 import { stagePhotos, type StagingResult } from "@/services/vault/importPhotos";
 import { useServices } from "@/state/hooks";
 

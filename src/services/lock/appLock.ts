@@ -52,6 +52,14 @@ export class AppLock {
     else if (!this.state.hasUnlocked) void this.unlock();
   }
 
+  /** The settings that the user chose. Unlike the state, an unreadable database does not turn them on. */
+  async getStoredSettings(): Promise<LockSettings> {
+    const { lockOn, lockTimeoutMin } = this.state;
+    return this.storage.isOpen()
+      ? { lockOn, lockTimeoutMin }
+      : mergeLockSettings([await readSecretLockSettings(this.device.secrets)]);
+  }
+
   async unlock(): Promise<void> {
     if (await this.authenticate("Unlock Cloche"))
       this.setState({ isLocked: false, hasUnlocked: true });

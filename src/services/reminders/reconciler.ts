@@ -30,7 +30,9 @@ export class NotificationReconciler {
 
   reconcile(): Promise<ReconcileResult> {
     return this.queue.enqueue(async () => {
-      const reminders = await this.storage.read(listReminders);
+      const reminders = (await this.storage.read(listReminders)).filter(
+        ({ isSilent }) => !isSilent
+      );
       const isBlocked = reminders.length > 0 && !(await this.ensurePermission());
       const { quietHours } = await this.storage.read(({ settings }) => settings.get());
       const now = this.device.clock.getNow().toISOString();

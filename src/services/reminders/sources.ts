@@ -1,5 +1,6 @@
 import { toPollinationReminder } from "@/domain/genetics/pollination";
 import { toJarReminder } from "@/domain/harvest/jar";
+import { listBackupReminders } from "@/domain/reminders/backupReminder";
 import type { Reminder } from "@/domain/reminders/reminder";
 import { listSoilReminders } from "@/domain/soilBatch";
 import { toTaskReminder } from "@/domain/task";
@@ -21,6 +22,7 @@ const SOURCES: ReminderSource[] = [
       toPollinationReminder
     ),
   async ({ jars }) => (await jars.list({ status: "curing" })).map(toJarReminder),
+  async ({ settings }) => listBackupReminders(await settings.get()),
   async ({ soilBatches }) => listSoilReminders(await soilBatches.list())
 ];
 

@@ -1,19 +1,13 @@
-import { buf as calculateCrc32 } from "crc-32";
-
 import type { Device } from "@/device";
 import type { PickedImage } from "@/device/images";
 import type { Bytes } from "@/domain/bytes";
 import { UserFacingError } from "@/domain/errors";
 import { stripJpegMetadata } from "@/domain/images/jpegMetadata";
-import type { FileDigest, PhotoVariant } from "@/domain/photo";
+import type { PhotoVariant } from "@/domain/photo";
 
 const MAX_MEGAPIXELS = 110;
 const FULL_EDGE = 2560;
 const THUMBNAIL_EDGE = 480;
-
-export function calculateDigest(bytes: Uint8Array): FileDigest {
-  return { size: bytes.length, crc: calculateCrc32(bytes) >>> 0 };
-}
 
 /** Returns upright JPEGs without metadata. Always deletes `image.uri` and the intermediate files. */
 export async function encodePhoto(

@@ -10,7 +10,8 @@ import {
 import type { DiaryStorage, StorageOperation } from "@/storage/diaryStorage";
 import { TaskQueue } from "@/storage/taskQueue";
 
-import { calculateDigest, encodePhoto } from "./encodePhoto";
+import { calculateDigest } from "../digest";
+import { encodePhoto } from "./encodePhoto";
 import { getPhotoPath, STAGING_DIRECTORY, VAULT_DIRECTORY } from "./paths";
 
 const DELETIONS_PER_BATCH = 100;
@@ -93,6 +94,11 @@ export class Vault {
         await this.deletePendingFiles().catch(() => undefined);
       }
     });
+  }
+
+  /** No file is added to or deleted from the vault while `operation` runs. */
+  runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return this.queue.enqueue(operation);
   }
 
   purgeDeletedPhotos(): Promise<void> {

@@ -94,6 +94,12 @@ export class PhotoRepository extends RecordRepository<typeof photos.$inferSelect
     );
   }
 
+  listFiles(): Promise<PhotoFiles[]> {
+    return this.orm
+      .select({ id: photos.id, full: photos.full, thumbnail: photos.thumbnail })
+      .from(photos);
+  }
+
   async addPendingDeletions(photoIds: string[]): Promise<void> {
     await this.insertRows(
       pendingDeletions,

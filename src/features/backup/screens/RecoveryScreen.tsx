@@ -2,9 +2,15 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/controls/Button";
 import { FullScreenMessage } from "@/components/feedback/FullScreenMessage";
+import { LongTaskControls } from "@/components/feedback/LongTaskControls";
+import { useFeedback } from "@/components/feedback/useFeedback";
+import { useLongTask } from "@/components/feedback/useLongTask";
+import { startNewDiary } from "@/services/reset";
 import type { DiaryFailure } from "@/services/startup";
 import { openDiary } from "@/state/diarySlice";
-import { useAppDispatch } from "@/state/hooks";
+import { useAppDispatch, useServices } from "@/state/hooks";
+
+import { RestoreButton } from "../components/RestoreButton";
 
 const MESSAGES: Record<DiaryFailure, { title: string; message: string }> = {
   unreadable: {
@@ -25,9 +31,36 @@ const MESSAGES: Record<DiaryFailure, { title: string; message: string }> = {
 
 export function RecoveryScreen({ failure }: { failure: DiaryFailure }): ReactNode {
   const dispatch = useAppDispatch();
+  const services = useServices();
+  const task = useLongTask();
+  const { requestConfirmation } = useFeedback();
+
+  async function requestNewDiary(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Start a new diary?",
+      message:
+        "It keeps your photos but has none of your records. The old file is set aside, not deleted.",
+      confirmLabel: "Start a new diary"
+    });
+    if (!isConfirmed) return;
+    await task.run(
+      "A new diary couldn't be started. Check your free space.",
+      async (tracker) => {
+        await startNewDiary(services, tracker);
+        await dispatch(openDiary());
+      }
+    );
+  }
+
   return (
     <FullScreenMessage icon="database-alert-outline" {...MESSAGES[failure]}>
-      <Button label="Try again" onPress={() => dispatch(openDiary())} />
+      <LongTaskControls task={task}>
+        <Button label="Try again" onPress={() => dispatch(openDiary())} />
+        <RestoreButton />
+        {failure !== "newerVersion" && (
+          <Button variant="plain" label="Start a new diary" onPress={requestNewDiary} />
+        )}
+      </LongTaskControls>
     </FullScreenMessage>
   );
 }

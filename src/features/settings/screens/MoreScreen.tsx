@@ -5,9 +5,13 @@ import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Caption } from "@/components/Text";
+import { describeLastBackup } from "@/features/backup/components/DataCard";
 import type { RouteProps } from "@/routes";
+import { useSetting, useToday } from "@/state/hooks";
 
 export function MoreScreen({ navigation }: RouteProps<"MoreHome">): ReactNode {
+  const today = useToday();
+  const lastBackupAt = useSetting("lastBackupAt");
   return (
     <Screen isTabRoot overline="Cloche" title="More">
       <ScrollBody>
@@ -33,9 +37,15 @@ export function MoreScreen({ navigation }: RouteProps<"MoreHome">): ReactNode {
         </Card>
         <Card title="This phone">
           <ListRow
+            icon="content-save-outline"
+            title="Back up"
+            subtitle={describeLastBackup(lastBackupAt, today)}
+            onPress={() => navigation.navigate("Backup")}
+          />
+          <ListRow
             icon="cog-outline"
             title="Settings"
-            subtitle="Lock, units, reminders and theme"
+            subtitle="Lock, restore, units and reminders"
             onPress={() => navigation.navigate("Settings")}
           />
           <ListRow

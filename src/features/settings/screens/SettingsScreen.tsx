@@ -10,6 +10,7 @@ import {
   THEME_MODES,
   VOLUME_UNITS
 } from "@/domain/settings";
+import { DataCard } from "@/features/backup/components/DataCard";
 import { LockSettingsCard } from "@/features/lock/components/LockSettingsCard";
 import { NotificationBanner } from "@/features/today/components/NotificationBanner";
 
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
     <Screen overline="Your way" title="Settings">
       <ScrollBody>
         <LockSettingsCard />
+        <DataCard />
         <Card title="Units">
           <SettingChoice
             setting="temperatureUnit"

@@ -5,6 +5,7 @@ import {
   type Reminder,
   type ReminderKind
 } from "@/domain/reminders/reminder";
+import { BackupAction } from "@/features/backup/components/BackupAction";
 import { CollectSeedsAction } from "@/features/genetics/components/CollectSeedsAction";
 import { BurpAction } from "@/features/harvest/components/BurpButton";
 import { SoilReadyAction } from "@/features/soil/components/SoilReadyAction";
@@ -18,7 +19,8 @@ const ACTIONS: Record<ReminderKind, ComponentType<{ reminder: Reminder }>> = {
   watering: TaskAction,
   pollination: CollectSeedsAction,
   jar: BurpAction,
-  soil: SoilReadyAction
+  soil: SoilReadyAction,
+  backup: BackupAction
 };
 
 export function ReminderRows({ reminders }: { reminders: Reminder[] }): ReactNode {
