@@ -2,6 +2,7 @@ import type { Device } from "@/device";
 import { imageEncoder } from "@/device/expo/imageEncoder";
 import { imagePicker } from "@/device/expo/imagePicker";
 import { locator } from "@/device/expo/location";
+import { clipboard, viewCapture } from "@/device/expo/sharing";
 import { random } from "@/device/expo/system";
 
 import { createStandIns, type StandIns } from "./standIns";
@@ -19,6 +20,8 @@ export function createDevDevice(): DevDevice {
   return {
     ...standIns,
     cache: browserCache,
+    clipboard,
+    viewCapture,
     database: browserDatabase,
     documents: browserDocuments,
     files: createBrowserFileStore(),

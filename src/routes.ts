@@ -53,6 +53,7 @@ export type StackParams = {
   MoreHome: undefined;
   Settings: undefined;
   Privacy: undefined;
+  Studio: { projectId?: string; plantId?: string; entryId?: string };
   Backup: undefined;
 };
 

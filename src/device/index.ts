@@ -7,6 +7,7 @@ import type { Printer, Scanner } from "./labels";
 import type { Locator } from "./location";
 import type { Notifier } from "./notifications";
 import type { Authenticator, ScreenPrivacy, SecretStore } from "./security";
+import type { TextClipboard, ViewCapture } from "./sharing";
 import type { Clock, Lifecycle, Random } from "./system";
 
 /** Every phone capability that the app uses. The entry point passes one to `<App>`. */
@@ -14,6 +15,7 @@ export interface Device {
   authenticator: Authenticator;
   cache: FileCache;
   cipher: Cipher;
+  clipboard: TextClipboard;
   clock: Clock;
   database: DatabaseDriver;
   documents: Documents;
@@ -28,4 +30,5 @@ export interface Device {
   scanner: Scanner;
   screenPrivacy: ScreenPrivacy;
   secrets: SecretStore;
+  viewCapture: ViewCapture;
 }

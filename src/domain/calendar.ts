@@ -58,3 +58,19 @@ export function findNextTime(after: Instant, time: TimeOfDay): Instant {
     ? sameDay
     : combineDateAndTime(addCalendarDays(date, 1), time).toISOString();
 }
+
+/** Includes both dates. */
+export interface DateRange {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+/** Includes `start` and excludes `end`. */
+export interface TimeRange {
+  start: Instant;
+  end: Instant;
+}
+
+export function toTimeRange({ from, to }: DateRange): TimeRange {
+  return { start: getDayStart(from), end: getDayStart(addCalendarDays(to, 1)) };
+}

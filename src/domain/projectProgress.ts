@@ -20,8 +20,8 @@ export function getProjectProgress<Item extends Plant>(
   today: LocalDate
 ): ProjectProgress<Item> {
   const [lead, ...others] = plants
-    .filter(isActive)
     .map((plant) => ({ plant, ...getPlantProgress(plant, today) }))
+    .filter(isActive)
     .sort(
       (left, right) =>
         ACTIVE_STAGES.indexOf(right.stage) - ACTIVE_STAGES.indexOf(left.stage) ||

@@ -1,3 +1,9 @@
+/** A formatted value and its name. */
+export interface Figure {
+  label: string;
+  value: string;
+}
+
 export const MAX_NAME_LENGTH = 120;
 export const MISSING_VALUE = "–";
 

@@ -27,6 +27,7 @@ import { PrivacyScreen } from "@/features/settings/screens/PrivacyScreen";
 import { SettingsScreen } from "@/features/settings/screens/SettingsScreen";
 import { SoilBatchScreen } from "@/features/soil/screens/SoilBatchScreen";
 import { SoilListScreen } from "@/features/soil/screens/SoilListScreen";
+import { StudioScreen } from "@/features/studio/screens/StudioScreen";
 import { TaskScreen } from "@/features/tasks/screens/TaskScreen";
 import { TodayScreen } from "@/features/today/screens/TodayScreen";
 import { PhotoViewerScreen } from "@/features/vault/screens/PhotoViewerScreen";
@@ -67,5 +68,6 @@ export const SCREEN_GETTERS: {
   MoreHome: () => MoreScreen,
   Settings: () => SettingsScreen,
   Privacy: () => PrivacyScreen,
+  Studio: () => StudioScreen,
   Backup: () => BackupScreen
 };

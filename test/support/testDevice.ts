@@ -49,6 +49,8 @@ export function createTestDevice() {
       saveToDirectory: async () => null,
       share: async () => undefined
     },
+    clipboard: { copyText: async () => undefined },
+    viewCapture: { capturePng: async () => "" },
     printer: { printHtml: async () => undefined },
     scanner: { requestPermission: async () => false, Viewfinder: () => null }
   } satisfies Device;

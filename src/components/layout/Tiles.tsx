@@ -1,15 +1,11 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Figure } from "@/domain/text";
 import { createStylesHook } from "@/theme/styles";
 import { RADIUS } from "@/theme/tokens";
 
 import { Caption, Text } from "../Text";
-
-export interface Figure {
-  label: string;
-  value: string;
-}
 
 export function Tiles({ children }: PropsWithChildren): ReactNode {
   return <View style={useStyles().row}>{children}</View>;

@@ -12,6 +12,7 @@ import { locator } from "./location";
 import { notifier } from "./notifications";
 import { preparePrivateDirectory } from "./privateDirectory";
 import { authenticator, screenPrivacy, secrets } from "./security";
+import { clipboard, viewCapture } from "./sharing";
 import { clock, lifecycle, random } from "./system";
 
 export function createExpoDevice(): Device {
@@ -21,6 +22,7 @@ export function createExpoDevice(): Device {
     authenticator,
     cache,
     cipher,
+    clipboard,
     clock,
     database: createDatabaseDriver(privateDirectory),
     documents,
@@ -34,6 +36,7 @@ export function createExpoDevice(): Device {
     random,
     scanner,
     screenPrivacy,
-    secrets
+    secrets,
+    viewCapture
   };
 }

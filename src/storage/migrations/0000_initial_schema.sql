@@ -147,6 +147,7 @@ CREATE TABLE `entries` (
 	`at` text NOT NULL,
 	`temp_c` real,
 	`humidity_pct` real,
+	`vpd_kpa` real,
 	`water_ml` real,
 	`ph` real,
 	`ec_ms` real,

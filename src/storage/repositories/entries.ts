@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
 
+import { calculateVpd } from "@/domain/climate";
 import type { EntrySummary, EntryType, LogEntry } from "@/domain/logEntry";
 
 import { plants } from "../schema/grows";
@@ -30,7 +31,9 @@ const summaryColumns = {
   )
 };
 
-export class EntryRepository extends RecordRepository<typeof entries.$inferSelect> {
+export class EntryRepository extends RecordRepository<
+  Omit<typeof entries.$inferSelect, "vpdKpa">
+> {
   protected readonly table = entries;
 
   async findSummary(id: string): Promise<EntrySummary | null> {
@@ -86,7 +89,8 @@ export class EntryRepository extends RecordRepository<typeof entries.$inferSelec
 
   override async save(entry: LogEntry): Promise<void> {
     const { id: entryId, at, type, plantIds } = entry;
-    await super.save(entry);
+    const row = { ...entry, vpdKpa: calculateVpd(entry) };
+    await super.save(row);
     await this.orm.delete(entryPlants).where(eq(entryPlants.entryId, entryId));
     await this.insertRows(
       entryPlants,

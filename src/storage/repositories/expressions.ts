@@ -1,14 +1,26 @@
-import { eq, isNull, notInArray, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import {
+  and,
+  eq,
+  gte,
+  isNull,
+  lt,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper
+} from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
+import type { TimeRange } from "@/domain/calendar";
 import { NON_WATERING_KINDS } from "@/domain/logEntry";
 
 import { entries } from "../schema/journal";
 
 /** Matches the Water/Feed entries that count as a watering. */
-export const isWateringKind = or(
-  isNull(entries.waterKind),
-  notInArray(entries.waterKind, NON_WATERING_KINDS)
+export const isWatering = and(
+  eq(entries.type, "water"),
+  or(isNull(entries.waterKind), notInArray(entries.waterKind, NON_WATERING_KINDS))
 );
 
 /** Embeds a single-column `query` as a scalar subquery. */
@@ -29,4 +41,11 @@ export function matchIfSet(
   value: string | boolean | null | undefined
 ): SQL | undefined {
   return value === null || value === undefined ? undefined : eq(column, value);
+}
+
+export function matchTimeRange(
+  column: SQLiteColumn,
+  range: TimeRange | undefined
+): SQL | undefined {
+  return range && and(gte(column, range.start), lt(column, range.end));
 }

@@ -5,6 +5,7 @@ import type { SqlConnection } from "@/device/database";
 import { PollinationRepository, StashRepository } from "./breeding";
 import { SoilBatchRepository, TaskRepository } from "./care";
 import { EntryRepository } from "./entries";
+import { EntryStatisticsRepository } from "./entryStatistics";
 import { EquipmentRepository } from "./equipment";
 import { BurpRepository, JarRepository } from "./harvest";
 import {
@@ -25,6 +26,7 @@ import { StrainRepository } from "./strains";
 export interface Repositories {
   burps: BurpRepository;
   entries: EntryRepository;
+  entryStatistics: EntryStatisticsRepository;
   equipment: EquipmentRepository;
   jars: JarRepository;
   mixes: MixRepository;
@@ -57,6 +59,7 @@ export function createRepositories(connection: SqlConnection): Repositories {
   return {
     burps: new BurpRepository(orm),
     entries: new EntryRepository(orm),
+    entryStatistics: new EntryStatisticsRepository(orm),
     equipment: new EquipmentRepository(orm),
     jars: new JarRepository(orm),
     mixes: new MixRepository(orm),

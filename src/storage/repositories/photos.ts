@@ -1,10 +1,11 @@
 import { and, desc, eq, inArray, notInArray, or, sql } from "drizzle-orm";
 
+import type { TimeRange } from "@/domain/calendar";
 import type { Photo, PhotoFiles, PhotoOwner } from "@/domain/photo";
 
 import { pendingDeletions, photoPlants, photos } from "../schema/photos";
 import { RecordRepository } from "./base";
-import { matchIfSet, selectArray } from "./expressions";
+import { matchIfSet, matchTimeRange, selectArray } from "./expressions";
 import { matchOlderThan, PAGE_SIZE, type Cursor } from "./paging";
 
 export interface PhotoFilter {
@@ -12,6 +13,7 @@ export interface PhotoFilter {
   plantId?: string | null;
   entryId?: string;
   problemId?: string;
+  range?: TimeRange;
 }
 
 const photoColumns = {
@@ -29,9 +31,9 @@ const photoColumns = {
 export class PhotoRepository extends RecordRepository<typeof photos.$inferSelect> {
   protected readonly table = photos;
 
-  /** Returns up to `limit` photos older than `cursor`, newest first. `plantId` overrides the other filters. */
+  /** Returns up to `limit` photos older than `cursor`, newest first. `plantId` overrides the other ids. */
   listPage(
-    { projectId, plantId, entryId, problemId }: PhotoFilter,
+    { projectId, plantId, entryId, problemId, range }: PhotoFilter,
     cursor: Cursor | null,
     limit = PAGE_SIZE
   ): Promise<Photo[]> {
@@ -43,6 +45,7 @@ export class PhotoRepository extends RecordRepository<typeof photos.$inferSelect
         .where(
           and(
             eq(photoPlants.plantId, plantId),
+            matchTimeRange(photoPlants.at, range),
             matchOlderThan(cursor, photoPlants.at, photoPlants.photoId)
           )
         )
@@ -55,6 +58,7 @@ export class PhotoRepository extends RecordRepository<typeof photos.$inferSelect
       .where(
         and(
           matchIfSet(photos.projectId, projectId),
+          matchTimeRange(photos.at, range),
           matchIfSet(photos.entryId, entryId),
           matchIfSet(photos.problemId, problemId),
           matchOlderThan(cursor, photos.at, photos.id)

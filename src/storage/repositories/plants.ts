@@ -29,7 +29,7 @@ import { photoPlants } from "../schema/photos";
 import { problemPlants, problems } from "../schema/problems";
 import { strains } from "../schema/strains";
 import { RecordRepository } from "./base";
-import { isWateringKind, matchIfSet, selectScalar } from "./expressions";
+import { isWatering, matchIfSet, selectScalar } from "./expressions";
 
 export interface PlantFilter {
   ids?: string[];
@@ -62,11 +62,7 @@ export class PlantRepository extends RecordRepository<Plant> {
       .from(entryPlants)
       .innerJoin(entries, eq(entries.id, entryPlants.entryId))
       .where(
-        and(
-          eq(entryPlants.plantId, plants.id),
-          eq(entryPlants.type, "water"),
-          isWateringKind
-        )
+        and(eq(entryPlants.plantId, plants.id), eq(entryPlants.type, "water"), isWatering)
       )
       .orderBy(desc(entryPlants.at))
       .limit(1);

@@ -21,7 +21,7 @@ import { entries, entryPlants } from "../schema/journal";
 import { photos } from "../schema/photos";
 import { problems } from "../schema/problems";
 import { RecordRepository } from "./base";
-import { isWateringKind, selectScalar } from "./expressions";
+import { isWatering, selectScalar } from "./expressions";
 
 /** What deleting a project removes. */
 export interface ProjectContents {
@@ -89,7 +89,7 @@ export class ProjectRepository extends RecordRepository<Project> {
 
   private selectSummaries(condition: SQL): Promise<ProjectSummary[]> {
     const isClimate = eq(entries.type, "climate");
-    const isWatering = and(eq(entries.type, "water"), isWateringKind);
+
     return this.orm
       .select({
         ...getTableColumns(projects),

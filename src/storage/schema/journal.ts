@@ -17,6 +17,8 @@ export const entries = sqliteTable(
     at: text().notNull(),
     tempC: real(),
     humidityPct: real(),
+    // Derived on save, so that SQL can average it.
+    vpdKpa: real(),
     waterMl: real(),
     ph: real(),
     ecMs: real(),

@@ -87,6 +87,11 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
             onPress: scheduleSheet.open
           },
           {
+            icon: "share-variant-outline",
+            label: "Make a card or CSV",
+            onPress: () => navigation.navigate("Studio", { projectId: id })
+          },
+          {
             icon: "archive-outline",
             label: archived ? "Restore from archive" : "Archive grow",
             onPress: toggleArchived

@@ -55,11 +55,23 @@ function EntryDetail({ entry }: { entry: EntrySummary }): ReactNode {
       overline={formatDateTime(entry.at, today)}
       title={getEntryTitle(entry)}
       actions={
-        <IconButton
-          icon="trash-can-outline"
-          label="Delete entry"
-          onPress={requestDeletion}
-        />
+        <>
+          <IconButton
+            icon="share-variant-outline"
+            label="Make an update card"
+            onPress={() =>
+              navigation.navigate("Studio", {
+                projectId: entry.projectId,
+                entryId: entry.id
+              })
+            }
+          />
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete entry"
+            onPress={requestDeletion}
+          />
+        </>
       }
     >
       <ScrollBody>

@@ -28,6 +28,11 @@ export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
             onPress: scheduleSheet.open
           },
           {
+            icon: "share-variant-outline",
+            label: "Make an update card",
+            onPress: () => navigation.navigate("Studio", { projectId, plantId: id })
+          },
+          {
             icon: "swap-horizontal",
             label: "Move to another grow",
             onPress: moveSheet.open

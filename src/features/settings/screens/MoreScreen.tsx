@@ -29,6 +29,12 @@ export function MoreScreen({ navigation }: RouteProps<"MoreHome">): ReactNode {
             onPress={() => navigation.navigate("Vault", {})}
           />
           <ListRow
+            icon="share-variant-outline"
+            title="Export studio"
+            subtitle="Update cards, Markdown and CSV"
+            onPress={() => navigation.navigate("Studio", {})}
+          />
+          <ListRow
             icon="shovel"
             title="Soil batches"
             subtitle="Home mixes and their curing time"
