@@ -11,6 +11,8 @@ const ES_MODULE_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "@reduxjs",
+  "d3-",
+  "internmap",
   "immer",
   "react-redux",
   "color"

@@ -16,7 +16,7 @@ import type { TabName } from "@/domain/settings";
 import type { PhotoFilter } from "@/storage/repositories/photos";
 
 export type ProjectSection =
-  "plants" | "timeline" | "tasks" | "problems" | "setup" | "soil";
+  "plants" | "timeline" | "charts" | "tasks" | "problems" | "setup" | "soil";
 
 /**
  * Every tab's stack holds every route, so any record opens in the current tab.
@@ -53,6 +53,10 @@ export type StackParams = {
   MoreHome: undefined;
   Settings: undefined;
   Privacy: undefined;
+  Search: undefined;
+  Compare: { plant: Plant; otherId?: string };
+  VpdCalculator: undefined;
+  LightCalculator: undefined;
   Studio: { projectId?: string; plantId?: string; entryId?: string };
   Backup: undefined;
 };

@@ -9,6 +9,7 @@ import { addDemoHarvest } from "./harvest";
 import { addDemoJournal } from "./journal";
 import { addDemoLab } from "./lab";
 import { addDemoPhotos } from "./photos";
+import { addDemoSensors } from "./sensors";
 import { addDemoStrains } from "./strains";
 
 export async function loadDemoDiary(device: Device): Promise<void> {
@@ -26,6 +27,7 @@ export async function loadDemoDiary(device: Device): Promise<void> {
   await storage.write(async (repositories) => {
     await addDemoJournal(repositories, context, grows);
     await addDemoLab(repositories, context, grows);
+    await addDemoSensors(repositories, context, grows);
     await addDemoHarvest(repositories, context, grows);
     await addDemoBreeding(repositories, context, strains, grows);
     await addDemoCare(repositories, context, grows);

@@ -1,5 +1,7 @@
 import type { FileCache } from "@/device/files";
 
+import { createBlobReader } from "./blobReader";
+
 export async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
@@ -8,15 +10,7 @@ export async function readBlob(uri: string): Promise<Blob> {
 export const browserCache: FileCache = {
   readFile: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
   deleteFile: async (uri) => URL.revokeObjectURL(uri),
-  async openReader(uri) {
-    const blob = await readBlob(uri);
-    return {
-      size: blob.size,
-      read: async (offset, length) =>
-        new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-      close: () => undefined
-    };
-  },
+  openReader: async (uri) => createBlobReader(await readBlob(uri)),
   async createWriter() {
     const parts: Blob[] = [];
     return {

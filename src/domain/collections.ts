@@ -44,3 +44,14 @@ export function indexById<Item extends { id: string }>(
 ): Map<string | null, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+export function findMinBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number
+): Item | undefined {
+  let minimum = items[0];
+  for (const item of items) {
+    if (minimum === undefined || getValue(item) < getValue(minimum)) minimum = item;
+  }
+  return minimum;
+}

@@ -8,6 +8,7 @@ import {
   type Instant,
   type LocalDate
 } from "./calendar";
+import { capitalizeText } from "./text";
 
 const RELATIVE_DAY_NAMES: Record<number, string> = {
   [-1]: "yesterday",
@@ -56,4 +57,9 @@ export function formatDaysAgoShort(instant: Instant, today: LocalDate): string {
 export function formatAge(since: LocalDate, today: LocalDate): string {
   if (since >= today) return "new today";
   return `${formatDistanceStrict(`${since}T00:00Z`, `${today}T00:00Z`)} old`;
+}
+
+/** "Yesterday, 19:10 to today, 08:00" */
+export function formatTimeSpan(start: Instant, end: Instant, today: LocalDate): string {
+  return `${capitalizeText(formatDateTime(start, today))} to ${formatDateTime(end, today)}`;
 }

@@ -15,3 +15,8 @@ export function calculateDaylightHours(latitude: number, date: LocalDate): numbe
   const hourAngle = Math.acos(Math.min(1, Math.max(-1, cosine))) / RADIANS_PER_DEGREE;
   return (2 / 15) * hourAngle;
 }
+
+/** Returns mol/m² per day for a `ppfd` in µmol/m²/s. */
+export function calculateDailyLightIntegral(ppfd: number, lightHours: number): number {
+  return ppfd * lightHours * 0.0036;
+}

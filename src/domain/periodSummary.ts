@@ -1,17 +1,13 @@
 import type { TECHNIQUES } from "./logEntry";
 
-/** `value` is null when `count` is 0. */
-export interface Mean {
-  value: number | null;
-  count: number;
-}
-
 /** `vpdKpa` is the mean of each reading's VPD, not the VPD of the means. */
-export type ClimateMeans = Record<"tempC" | "humidityPct" | "vpdKpa", Mean>;
+export type ClimateMeans = Record<"tempC" | "humidityPct" | "vpdKpa", number | null>;
 
 export interface PeriodSummary extends ClimateMeans {
-  ph: Mean;
-  ecMs: Mean;
+  /** The number of climate entries and sensor hours. */
+  climateCount: number;
+  ph: number | null;
+  ecMs: number | null;
   wateringCount: number;
   waterMl: number | null;
   techniques: (keyof typeof TECHNIQUES)[];

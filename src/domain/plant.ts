@@ -48,6 +48,8 @@ export interface Plant extends StageFields, ScheduleAssignment {
   isKeeper: boolean;
   score: number | null;
   wetWeightG: number | null;
+  /** The date of its last move between projects. */
+  movedDate: LocalDate | null;
 }
 
 export interface PlantSummary extends Plant {
@@ -83,6 +85,7 @@ export function createPlant(id: string, projectId: string): Plant {
     isKeeper: false,
     score: null,
     wetWeightG: null,
+    movedDate: null,
     stageChanges: [],
     stage: "seedling",
     flowerStart: null,

@@ -25,6 +25,15 @@ const DEFINITIONS = {
     max: 60,
     alternatives: { fahrenheit: { label: "°F", decimals: 1, scale: 1.8, offset: 32 } }
   },
+  leafOffset: {
+    label: "°C",
+    decimals: 1,
+    min: -10,
+    max: 10,
+    alternatives: { fahrenheit: { label: "°F", decimals: 1, scale: 1.8 } }
+  },
+  vpd: { label: "kPa", decimals: 2, min: 0, max: 20 },
+  ppfd: { label: "µmol/m²/s", decimals: 0, min: 0, max: 3000 },
   percent: { label: "%", decimals: 1, min: 0, max: 100 },
   ph: { label: "", decimals: 2, min: 0, max: 14 },
   ec: {

@@ -25,12 +25,24 @@ export function joinParts(...parts: (string | false | null | undefined)[]): stri
   return parts.filter(Boolean).join(" · ");
 }
 
+/** Letters that Unicode does not decompose. */
+const BASE_LETTERS: Record<string, string> = {
+  ß: "ss",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  æ: "ae",
+  œ: "oe",
+  ı: "i"
+};
+
 /** Lowercases `text` and removes its diacritics, for matching. */
 export function normalizeText(text: string): string {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .toLowerCase()
+    .replace(/[ßøłđæœı]/g, (letter) => BASE_LETTERS[letter] ?? letter)
     .trim();
 }
 

@@ -15,6 +15,10 @@ import { JarProfileScreen } from "@/features/harvest/screens/JarProfileScreen";
 import { JarScreen } from "@/features/harvest/screens/JarScreen";
 import { LabelsScreen } from "@/features/harvest/screens/LabelsScreen";
 import { ScanScreen } from "@/features/harvest/screens/ScanScreen";
+import { CompareScreen } from "@/features/insights/screens/CompareScreen";
+import { LightCalculatorScreen } from "@/features/insights/screens/LightCalculatorScreen";
+import { SearchScreen } from "@/features/insights/screens/SearchScreen";
+import { VpdCalculatorScreen } from "@/features/insights/screens/VpdCalculatorScreen";
 import { EntryScreen } from "@/features/journal/screens/EntryScreen";
 import { LabScreen } from "@/features/lab/screens/LabScreen";
 import { MixerScreen } from "@/features/lab/screens/MixerScreen";
@@ -68,6 +72,10 @@ export const SCREEN_GETTERS: {
   MoreHome: () => MoreScreen,
   Settings: () => SettingsScreen,
   Privacy: () => PrivacyScreen,
+  Search: () => SearchScreen,
+  Compare: () => CompareScreen,
+  VpdCalculator: () => VpdCalculatorScreen,
+  LightCalculator: () => LightCalculatorScreen,
   Studio: () => StudioScreen,
   Backup: () => BackupScreen
 };

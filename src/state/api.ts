@@ -16,6 +16,7 @@ export const ALL_TAGS = [
   "Pollination",
   "Jar",
   "Settings",
+  "Sensor",
   "Device"
 ] as const;
 export type Tag = (typeof ALL_TAGS)[number];

@@ -1,5 +1,9 @@
-import { calculateSaturationPressure, calculateVpd } from "@/domain/climate";
-import { calculateDaylightHours } from "@/domain/daylight";
+import {
+  calculateDewPoint,
+  calculateSaturationPressure,
+  calculateVpd
+} from "@/domain/climate";
+import { calculateDailyLightIntegral, calculateDaylightHours } from "@/domain/daylight";
 import { recordLightChange } from "@/domain/project";
 
 import { buildProject } from "../support/records";
@@ -59,4 +63,12 @@ describe("light changes", () => {
   test("reverting on the same date removes the change", () => {
     expect(recordLightChange(project, 18, "2027-01-07")).toEqual([]);
   });
+});
+
+test("the dew point of 25 °C and 60 % is 16.7 °C", () => {
+  expect(calculateDewPoint(25, 60)).toBeCloseTo(16.7, 1);
+});
+
+test("600 µmol/m²/s for 12 h is 25.92 mol/m²", () => {
+  expect(calculateDailyLightIntegral(600, 12)).toBeCloseTo(25.92);
 });

@@ -42,7 +42,7 @@ describe("a card", () => {
       { type: "climate", tempC: 28, humidityPct: 45 },
       { type: "climate", tempC: 18, humidityPct: 70 }
     ]);
-    expect(summary.vpdKpa.value).toBeCloseTo(1.349, 3);
+    expect(summary.vpdKpa).toBeCloseTo(1.349, 3);
   });
 
   test("has no climate badge without readings", async () => {

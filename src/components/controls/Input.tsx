@@ -11,6 +11,7 @@ interface Props extends TextInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   frameStyle?: ViewStyle;
+  onFocusChange?: (isFocused: boolean) => void;
   ref?: Ref<TextInput>;
 }
 
@@ -20,12 +21,18 @@ export function Input({
   leading,
   trailing,
   frameStyle,
+  onFocusChange,
   style,
   ...props
 }: Props): ReactNode {
   const styles = useInputStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+
+  function changeFocus(value: boolean): void {
+    setIsFocused(value);
+    onFocusChange?.(value);
+  }
 
   return (
     <View
@@ -45,8 +52,8 @@ export function Input({
         placeholderTextColor={palette.quiet}
         cursorColor={palette.accent}
         {...props}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
         style={[styles.input, props.multiline && styles.multiline, style]}
       />
       {trailing}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -41,8 +41,12 @@ export function NumberField<Values extends FieldValues>({
     unit,
     onChange
   });
+  const [isEditing, setIsEditing] = useState(false);
   const schemaError =
     error?.message === OUT_OF_RANGE ? describeRange(quantity, unit) : error?.message;
+
+  // Text such as "-" is incomplete rather than wrong while it is being typed.
+  const errorMessage = error || !isEditing ? (parseError ?? schemaError) : undefined;
 
   // The decimal keypad has no minus key.
   const signButton = QUANTITIES[quantity].min < 0 && (
@@ -56,7 +60,7 @@ export function NumberField<Values extends FieldValues>({
   );
 
   return (
-    <Field label={label} hint={hint} error={error && (parseError ?? schemaError)}>
+    <Field label={label} hint={hint} error={errorMessage}>
       <Input
         ref={ref}
         label={label}
@@ -64,7 +68,8 @@ export function NumberField<Values extends FieldValues>({
         inputMode={unit.decimals > 0 ? "decimal" : "numeric"}
         selectTextOnFocus
         value={text}
-        hasError={error !== undefined}
+        hasError={errorMessage !== undefined}
+        onFocusChange={setIsEditing}
         onChangeText={changeText}
         style={styles.input}
         trailing={

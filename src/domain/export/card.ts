@@ -2,7 +2,7 @@ import { getWeekNumber, type DateRange, type LocalDate } from "../calendar";
 import { formatDate } from "../dateText";
 import { describeEquipment, type Equipment } from "../equipment";
 import { TECHNIQUES } from "../logEntry";
-import type { ClimateMeans, PeriodSummary } from "../periodSummary";
+import type { PeriodSummary } from "../periodSummary";
 import { isActive, type Plant, type PlantSummary } from "../plant";
 import { getPlantProgress } from "../plantProgress";
 import { ENVIRONMENTS, type Project } from "../project";
@@ -74,19 +74,19 @@ function describeStage(plant: Plant | undefined, date: LocalDate): string {
 }
 
 function listClimateFigures(
-  { tempC, humidityPct, vpdKpa }: ClimateMeans,
+  { tempC, humidityPct, vpdKpa, climateCount }: PeriodSummary,
   units: Units
 ): Figure[] {
   return [
-    tempC.value !== null && {
-      label: tempC.count > 1 ? "Average" : "Air",
-      value: units.formatValue("temperature", tempC.value)
+    tempC !== null && {
+      label: climateCount > 1 ? "Average" : "Air",
+      value: units.formatValue("temperature", tempC)
     },
-    humidityPct.value !== null && {
+    humidityPct !== null && {
       label: "Humidity",
-      value: `${Math.round(humidityPct.value)} %`
+      value: `${Math.round(humidityPct)} %`
     },
-    vpdKpa.value !== null && { label: "VPD", value: `${vpdKpa.value.toFixed(2)} kPa` }
+    vpdKpa !== null && { label: "VPD", value: `${vpdKpa.toFixed(2)} kPa` }
   ].filter((figure) => figure !== false);
 }
 
@@ -97,8 +97,8 @@ function describeFeeding(
   return joinParts(
     wateringCount > 0 && formatCount(wateringCount, "watering"),
     waterMl !== null && units.formatValue("volume", waterMl / 1000),
-    ph.value !== null && `pH ${ph.value.toFixed(1)}`,
-    ecMs.value !== null && units.formatValue("ec", ecMs.value)
+    ph !== null && `pH ${ph.toFixed(1)}`,
+    ecMs !== null && units.formatValue("ec", ecMs)
   );
 }
 

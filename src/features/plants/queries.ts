@@ -65,8 +65,10 @@ export const {
     movePlant: build.mutation(
       defineWrite(
         ["Plant"],
-        ({ plants }, { id, projectId }: Pick<Plant, "id" | "projectId">) =>
-          plants.update(id, { projectId })
+        (
+          { plants },
+          { id, projectId, movedDate }: Pick<Plant, "id" | "projectId" | "movedDate">
+        ) => plants.update(id, { projectId, movedDate })
       )
     ),
     deletePlant: build.mutation(

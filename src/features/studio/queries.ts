@@ -6,7 +6,16 @@ export const { useGetCardDataQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     getCardData: build.query(
       defineRead(
-        ["Project", "Plant", "Strain", "Entry", "Equipment", "Photo", "Problem"],
+        [
+          "Project",
+          "Plant",
+          "Strain",
+          "Entry",
+          "Equipment",
+          "Photo",
+          "Problem",
+          "Sensor"
+        ],
         loadCardData
       )
     )

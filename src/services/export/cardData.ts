@@ -8,7 +8,7 @@ import type { CardData } from "@/domain/export/card";
 import { isActive, type PlantSummary } from "@/domain/plant";
 import { getPlantProgress } from "@/domain/plantProgress";
 import type { Repositories } from "@/storage/repositories";
-import type { EntryScope } from "@/storage/repositories/entryStatistics";
+import type { EntryScope } from "@/storage/repositories/statistics";
 
 export interface CardSource extends Omit<EntryScope, "range"> {
   /** Without it, the card covers the grow until `today`. */
@@ -29,14 +29,14 @@ export async function loadCardData(
   repositories: Repositories,
   source: CardSource
 ): Promise<CardData | null> {
-  const { projects, plants, entries, entryStatistics, equipment, photos } = repositories;
+  const { projects, plants, entries, statistics, equipment, photos } = repositories;
   const { projectId, plantId, entryId } = source;
   const project = await projects.find(projectId);
   const entry = entryId ? await entries.findSummary(entryId) : undefined;
   if (!project || entry === null) return null;
 
   const scope = { ...source, range: source.range && toTimeRange(source.range) };
-  const summary = await entryStatistics.summarize(scope);
+  const summary = await statistics.summarize(scope);
   const range = entry
     ? { from: toLocalDate(entry.at), to: toLocalDate(entry.at) }
     : (source.range ?? { from: project.startDate, to: source.today });
@@ -51,7 +51,7 @@ export async function loadCardData(
       range
     ),
     equipment: await equipment.listByProject(projectId),
-    note: await entryStatistics.findLatestNote(scope),
+    note: await statistics.findLatestNote(scope),
     photoIds:
       entry?.photoIds ??
       (await photos.listPage({ projectId, plantId, range: scope.range }, null)).map(

@@ -76,6 +76,7 @@ CREATE TABLE `plants` (
 	`is_keeper` integer NOT NULL,
 	`score` real,
 	`wet_weight_g` real,
+	`moved_date` text,
 	`schedule_id` text,
 	`schedule_start` text,
 	`stage_changes` text NOT NULL,
@@ -160,11 +161,13 @@ CREATE TABLE `entries` (
 	`water_kind` text,
 	`technique` text,
 	`note` text NOT NULL,
+	`search_text` text,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`mix_id`) REFERENCES `mixes`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `entries_by_mix` ON `entries` (`mix_id`) WHERE mix_id is not null;--> statement-breakpoint
+CREATE INDEX `entries_for_search` ON `entries` (`at`,`search_text`) WHERE search_text is not null;--> statement-breakpoint
 CREATE INDEX `entries_by_time` ON `entries` (`project_id`,`at`,`id`);--> statement-breakpoint
 CREATE INDEX `entries_by_type` ON `entries` (`project_id`,`type`,`at`,`id`);--> statement-breakpoint
 CREATE TABLE `entry_plants` (
@@ -282,6 +285,33 @@ CREATE TABLE `problems` (
 );
 --> statement-breakpoint
 CREATE INDEX `problems_by_project` ON `problems` (`project_id`,`resolved_at`);--> statement-breakpoint
+CREATE TABLE `sensor_hours` (
+	`import_id` text NOT NULL,
+	`at` text NOT NULL,
+	`count` integer NOT NULL,
+	`temp_c` real NOT NULL,
+	`min_temp_c` real NOT NULL,
+	`max_temp_c` real NOT NULL,
+	`humidity_pct` real NOT NULL,
+	`min_humidity_pct` real NOT NULL,
+	`max_humidity_pct` real NOT NULL,
+	`vpd_kpa` real NOT NULL,
+	`min_vpd_kpa` real NOT NULL,
+	`max_vpd_kpa` real NOT NULL,
+	PRIMARY KEY(`import_id`, `at`),
+	FOREIGN KEY (`import_id`) REFERENCES `sensor_imports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sensor_imports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`first_at` text NOT NULL,
+	`last_at` text NOT NULL,
+	`reading_count` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text

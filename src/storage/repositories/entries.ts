@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
 
 import { calculateVpd } from "@/domain/climate";
 import type { EntrySummary, EntryType, LogEntry } from "@/domain/logEntry";
+import { normalizeText } from "@/domain/text";
 
 import { plants } from "../schema/grows";
 import { entries, entryPlants } from "../schema/journal";
@@ -32,7 +33,7 @@ const summaryColumns = {
 };
 
 export class EntryRepository extends RecordRepository<
-  Omit<typeof entries.$inferSelect, "vpdKpa">
+  Omit<typeof entries.$inferSelect, "vpdKpa" | "searchText">
 > {
   protected readonly table = entries;
 
@@ -89,7 +90,11 @@ export class EntryRepository extends RecordRepository<
 
   override async save(entry: LogEntry): Promise<void> {
     const { id: entryId, at, type, plantIds } = entry;
-    const row = { ...entry, vpdKpa: calculateVpd(entry) };
+    const row = {
+      ...entry,
+      vpdKpa: calculateVpd(entry),
+      searchText: normalizeText(entry.note) || null
+    };
     await super.save(row);
     await this.orm.delete(entryPlants).where(eq(entryPlants.entryId, entryId));
     await this.insertRows(

@@ -5,7 +5,6 @@ import type { SqlConnection } from "@/device/database";
 import { PollinationRepository, StashRepository } from "./breeding";
 import { SoilBatchRepository, TaskRepository } from "./care";
 import { EntryRepository } from "./entries";
-import { EntryStatisticsRepository } from "./entryStatistics";
 import { EquipmentRepository } from "./equipment";
 import { BurpRepository, JarRepository } from "./harvest";
 import {
@@ -20,13 +19,16 @@ import { PhotoRepository } from "./photos";
 import { PlantRepository } from "./plants";
 import { ProblemRepository } from "./problems";
 import { ProjectRepository } from "./projects";
+import { SearchRepository } from "./search";
+import { SensorRepository } from "./sensors";
 import { SettingsRepository } from "./settings";
+import { StatisticsRepository } from "./statistics";
 import { StrainRepository } from "./strains";
 
 export interface Repositories {
   burps: BurpRepository;
   entries: EntryRepository;
-  entryStatistics: EntryStatisticsRepository;
+  statistics: StatisticsRepository;
   equipment: EquipmentRepository;
   jars: JarRepository;
   mixes: MixRepository;
@@ -39,6 +41,8 @@ export interface Repositories {
   projects: ProjectRepository;
   recipes: RecipeRepository;
   schedules: ScheduleRepository;
+  search: SearchRepository;
+  sensors: SensorRepository;
   settings: SettingsRepository;
   soilBatches: SoilBatchRepository;
   stash: StashRepository;
@@ -59,7 +63,7 @@ export function createRepositories(connection: SqlConnection): Repositories {
   return {
     burps: new BurpRepository(orm),
     entries: new EntryRepository(orm),
-    entryStatistics: new EntryStatisticsRepository(orm),
+    statistics: new StatisticsRepository(orm),
     equipment: new EquipmentRepository(orm),
     jars: new JarRepository(orm),
     mixes: new MixRepository(orm),
@@ -72,6 +76,8 @@ export function createRepositories(connection: SqlConnection): Repositories {
     projects: new ProjectRepository(orm),
     recipes: new RecipeRepository(orm),
     schedules: new ScheduleRepository(orm),
+    search: new SearchRepository(orm),
+    sensors: new SensorRepository(orm),
     settings: new SettingsRepository(orm),
     soilBatches: new SoilBatchRepository(orm),
     stash: new StashRepository(orm),

@@ -20,6 +20,7 @@ import { equipment, plants, projects } from "../schema/grows";
 import { entries, entryPlants } from "../schema/journal";
 import { photos } from "../schema/photos";
 import { problems } from "../schema/problems";
+import { sensorImports } from "../schema/sensors";
 import { RecordRepository } from "./base";
 import { isWatering, selectScalar } from "./expressions";
 
@@ -30,6 +31,7 @@ export interface ProjectContents {
   entryCount: number;
   problemCount: number;
   taskCount: number;
+  importCount: number;
   photoCount: number;
   /** Plants now in another project that have entries in this one. */
   movedPlantCount: number;
@@ -82,6 +84,7 @@ export class ProjectRepository extends RecordRepository<Project> {
         tasks,
         or(eq(tasks.projectId, id), inArray(tasks.plantId, plantIds))
       ),
+      importCount: await this.orm.$count(sensorImports, eq(sensorImports.projectId, id)),
       photoCount: await this.orm.$count(photos, eq(photos.projectId, id)),
       movedPlantCount: moved?.count ?? 0
     };

@@ -66,6 +66,7 @@ export const plants = sqliteTable(
     isKeeper: integer({ mode: "boolean" }).notNull(),
     score: real(),
     wetWeightG: real(),
+    movedDate: text(),
     ...scheduleColumns,
     stageChanges: text({ mode: "json" }).$type<StageChange[]>().notNull(),
     stage: text().$type<Stage>().notNull(),

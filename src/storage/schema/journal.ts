@@ -30,12 +30,17 @@ export const entries = sqliteTable(
     mixId: text().references(() => mixes.id, { onDelete: "set null" }),
     waterKind: text().$type<WaterKind>(),
     technique: text().$type<LogEntry["technique"]>(),
-    note: text().notNull()
+    note: text().notNull(),
+    // The note after `normalizeText`, which SQLite cannot compute.
+    searchText: text()
   },
   (table) => [
     index("entries_by_mix")
       .on(table.mixId)
       .where(sql`mix_id is not null`),
+    index("entries_for_search")
+      .on(table.at, table.searchText)
+      .where(sql`search_text is not null`),
     index("entries_by_time").on(table.projectId, table.at, table.id),
     index("entries_by_type").on(table.projectId, table.type, table.at, table.id)
   ]

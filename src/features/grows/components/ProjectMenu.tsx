@@ -22,6 +22,7 @@ function describeDeletion({
   problemCount,
   photoCount,
   taskCount,
+  importCount,
   movedPlantCount
 }: ProjectContents): string {
   const contents = [
@@ -30,13 +31,14 @@ function describeDeletion({
     formatCount(photoCount, "photo"),
     formatCount(problemCount, "problem"),
     formatCount(taskCount, "task"),
-    formatCount(equipmentCount, "setup item")
-  ];
+    formatCount(equipmentCount, "setup item"),
+    formatCount(importCount, "sensor import")
+  ].filter((text) => !text.startsWith("0 "));
   const movedWarning =
     movedPlantCount > 0
       ? ` ${formatCount(movedPlantCount, "plant")} moved to another grow will lose the history recorded here.`
       : "";
-  return `This also deletes ${contents.join(", ")}, for good. Jars and pollinations stay.${movedWarning}`;
+  return `This also deletes ${contents.join(", ") || "its settings"}, for good. Jars and pollinations stay.${movedWarning}`;
 }
 
 export function ProjectMenu({ project }: { project: Project }): ReactNode {

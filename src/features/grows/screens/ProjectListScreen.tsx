@@ -26,7 +26,16 @@ export function ProjectListScreen({ navigation }: RouteProps<"ProjectList">): Re
       isTabRoot
       overline={formatLongDate(today)}
       title="Grows"
-      actions={<IconButton filled icon="plus" label="New grow" onPress={openForm} />}
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label="Search"
+            onPress={() => navigation.navigate("Search")}
+          />
+          <IconButton filled icon="plus" label="New grow" onPress={openForm} />
+        </>
+      }
     >
       <QueryView query={query}>
         {({ overviews, archivedCount }) => (

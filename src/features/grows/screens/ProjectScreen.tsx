@@ -7,6 +7,7 @@ import { QueryScreen } from "@/components/feedback/QueryView";
 import { Screen } from "@/components/layout/Screen";
 import { useIsCompactWindow } from "@/components/useIsCompactWindow";
 import { describeEnvironment } from "@/domain/project";
+import { ChartsSection } from "@/features/insights/components/ChartsSection";
 import { LogButton } from "@/features/journal/components/LogButton";
 import { ProjectTimeline } from "@/features/journal/components/ProjectTimeline";
 import { PlantsSection } from "@/features/plants/components/PlantsSection";
@@ -24,6 +25,7 @@ import { useGetProjectQuery } from "../queries";
 const SECTIONS: Record<ProjectSection, string> = {
   plants: "Plants",
   timeline: "Timeline",
+  charts: "Charts",
   tasks: "Tasks",
   problems: "Problems",
   setup: "Setup",
@@ -67,6 +69,7 @@ export function ProjectScreen({ navigation, route }: RouteProps<"Project">): Rea
           {section === "timeline" && <ProjectTimeline project={project} />}
           {section === "problems" && <ProblemsSection projectId={projectId} />}
           {section === "setup" && <SetupSection projectId={projectId} />}
+          {section === "charts" && <ChartsSection projectId={projectId} />}
           {section === "tasks" && <TasksSection projectId={projectId} />}
           {section === "soil" && <SoilSection projectId={projectId} />}
           <LogButton projectId={projectId} />

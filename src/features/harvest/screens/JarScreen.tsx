@@ -17,6 +17,7 @@ import { useStackNavigation, type RouteProps } from "@/routes";
 import { useToday } from "@/state/hooks";
 
 import { BurpLog } from "../components/BurpLog";
+import { JarHumidityChart } from "../components/JarHumidityChart";
 import { JarProfileCard } from "../components/JarProfileCard";
 import { JarSheet } from "../components/JarSheet";
 import { JarStatusCard } from "../components/JarStatusCard";
@@ -89,6 +90,7 @@ function JarPage({ jar, burps }: JarDetail): ReactNode {
           />
         </Row>
         <JarProfileCard jar={jar} />
+        <JarHumidityChart burps={burps} />
         {burps.length > 0 && <BurpLog burps={burps} />}
         <Caption centered>
           {joinParts(

@@ -5,6 +5,7 @@ import { useFeedback } from "@/components/feedback/useFeedback";
 import { OptionSheet } from "@/components/sheets/OptionSheet";
 import type { Plant } from "@/domain/plant";
 import { useListProjectsQuery } from "@/features/grows/queries";
+import { useToday } from "@/state/hooks";
 
 import { useMovePlantMutation } from "../queries";
 
@@ -17,6 +18,7 @@ export function MovePlantSheet({
 }): ReactNode {
   const { runMutation, showMessage } = useFeedback();
   const { data: projects } = useListProjectsQuery();
+  const today = useToday();
   const [movePlant] = useMovePlantMutation();
   if (!projects) return null;
 
@@ -28,7 +30,7 @@ export function MovePlantSheet({
       )}
       emptyMessage="You have no other grow. Create one on the Grows tab first."
       onSelect={(projectId) =>
-        runMutation(movePlant({ id: plant.id, projectId }), () =>
+        runMutation(movePlant({ id: plant.id, projectId, movedDate: today }), () =>
           showMessage("Plant moved", () => movePlant(plant))
         )
       }

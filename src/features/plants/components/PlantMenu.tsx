@@ -32,6 +32,11 @@ export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
             label: "Make an update card",
             onPress: () => navigation.navigate("Studio", { projectId, plantId: id })
           },
+          plant.flowerStart !== null && {
+            icon: "compare-horizontal",
+            label: "Compare with another plant",
+            onPress: () => navigation.navigate("Compare", { plant })
+          },
           {
             icon: "swap-horizontal",
             label: "Move to another grow",

@@ -5,6 +5,7 @@ import { PillBar } from "@/components/controls/PillBar";
 import { QueryScreen } from "@/components/feedback/QueryView";
 import { Screen } from "@/components/layout/Screen";
 import { listMilestones } from "@/domain/timeline";
+import { ChartsSection } from "@/features/insights/components/ChartsSection";
 import { LogButton } from "@/features/journal/components/LogButton";
 import { Timeline } from "@/features/journal/components/Timeline";
 import { ProblemsSection } from "@/features/problems/components/ProblemsSection";
@@ -18,6 +19,7 @@ import { useGetPlantQuery } from "../queries";
 const SECTIONS = {
   overview: "Overview",
   timeline: "Timeline",
+  charts: "Charts",
   tasks: "Tasks",
   problems: "Problems"
 };
@@ -52,6 +54,9 @@ export function PlantScreen({ route }: RouteProps<"Plant">): ReactNode {
           )}
           {section === "problems" && (
             <ProblemsSection projectId={plant.projectId} plantId={plant.id} />
+          )}
+          {section === "charts" && (
+            <ChartsSection projectId={plant.projectId} plantId={plant.id} />
           )}
           {section === "tasks" && (
             <TasksSection projectId={plant.projectId} plantId={plant.id} />

@@ -11,6 +11,7 @@ import { RecordMenu } from "@/components/sheets/RecordMenu";
 import { Text } from "@/components/Text";
 import { describePlantNames } from "@/domain/entryText";
 import { PROBLEM_CATEGORIES, type ProblemSummary } from "@/domain/problem";
+import { LeadUpCard } from "@/features/insights/components/LeadUpCard";
 import { PhotosCard } from "@/features/vault/components/PhotosCard";
 import { useStackNavigation, type RouteProps } from "@/routes";
 import { useDevice, useToday } from "@/state/hooks";
@@ -90,6 +91,7 @@ function ProblemDetail({ problem }: { problem: ProblemSummary }): ReactNode {
           projectId={projectId}
           owner={{ problemId: id }}
         />
+        <LeadUpCard problem={problem} />
       </ScrollBody>
     </Screen>
   );

@@ -61,6 +61,18 @@ export function MoreScreen({ navigation }: RouteProps<"MoreHome">): ReactNode {
             onPress={() => navigation.navigate("Privacy")}
           />
         </Card>
+        <Card title="Calculators">
+          <ListRow
+            icon="water-thermometer-outline"
+            title="VPD and dew point"
+            onPress={() => navigation.navigate("VpdCalculator")}
+          />
+          <ListRow
+            icon="white-balance-sunny"
+            title="Daily light integral"
+            onPress={() => navigation.navigate("LightCalculator")}
+          />
+        </Card>
         <Caption centered>No account, no cloud, no network.</Caption>
       </ScrollBody>
     </Screen>

@@ -1,0 +1,117 @@
+import { splitAtGaps } from "@/domain/insights/series";
+import { loadChartData } from "@/services/insights/chartData";
+import { loadProblemLeadUp } from "@/services/insights/problemLeadUp";
+
+import { buildEntry, buildPlant } from "../support/records";
+import { readSensorLines, SENSOR_HEADER } from "../support/sensors";
+import { openSeededServices } from "../support/testDevice";
+
+let storage;
+
+async function importLines(id, lines) {
+  const { data } = await readSensorLines([SENSOR_HEADER, ...lines]);
+  await storage.write(({ sensors }) =>
+    sensors.addImport({ id, projectId: "tent", name: id }, data)
+  );
+}
+
+function summarize(scope = {}) {
+  return storage.read(({ statistics }) =>
+    statistics.summarize({ projectId: "tent", ...scope })
+  );
+}
+
+beforeEach(async () => {
+  ({ storage } = await openSeededServices());
+});
+
+describe("overlapping imports", () => {
+  beforeEach(async () => {
+    await importLines("first", ["2027-01-05 10:00,20,50", "2027-01-05 11:00,26,50"]);
+    await importLines("second", ["2027-01-05 11:00,26,50", "2027-01-05 12:00,20,50"]);
+  });
+
+  test("count a shared hour once", async () => {
+    expect(await summarize()).toMatchObject({ tempC: 22, climateCount: 3 });
+  });
+
+  test("keep the shared hour when one is removed", async () => {
+    await storage.write(({ sensors }) => sensors.delete("second"));
+    expect(await summarize()).toMatchObject({ tempC: 23, climateCount: 2 });
+  });
+});
+
+test("an hour's VPD is the mean over its readings", async () => {
+  await importLines("file", ["2027-01-05 10:00,28,45", "2027-01-05 10:30,18,70"]);
+  expect((await summarize()).vpdKpa).toBeCloseTo(1.349, 3);
+});
+
+test("a plant excludes the readings from before it moved in", async () => {
+  await importLines("file", ["2026-12-20 10:00,10,50", "2027-01-05 10:00,26,50"]);
+  await storage.write(({ plants }) =>
+    plants.update("lemon", { movedDate: "2027-01-01" })
+  );
+  expect((await summarize({ plantId: "lemon" })).tempC).toBe(26);
+});
+
+test("the share in range uses the band of the stage at each reading", async () => {
+  await storage.write(({ plants }) =>
+    plants.save(buildPlant({ veg: "2026-12-01", flower: "2027-01-05" }))
+  );
+  // 1.34 kPa is above the veg band and inside the flower band.
+  await importLines(
+    "file",
+    ["04", "05", "06", "07"].map((day) => `2027-01-${day} 10:00,24,55`)
+  );
+  expect(
+    (
+      await storage.read((repositories) =>
+        loadChartData(repositories, {
+          projectId: "tent",
+          dayCount: 7,
+          today: "2027-01-07"
+        })
+      )
+    ).vpdShare
+  ).toBe(0.75);
+});
+
+test("a line is split where readings are missing", () => {
+  const runs = splitAtGaps([1, 2, 3, 10, 11].map((x) => ({ x, y: 0 })));
+  expect(runs.map((run) => run.map(({ x }) => x))).toEqual([
+    [1, 2, 3],
+    [10, 11]
+  ]);
+});
+
+test("a problem's lead-up compares two consecutive periods of ten days", async () => {
+  await importLines("file", [
+    "2026-12-17 10:00,1,50",
+    "2026-12-20 10:00,20,50",
+    "2027-01-02 10:00,28,50",
+    "2027-01-08 10:00,1,50"
+  ]);
+  const leadUp = await storage.read((repositories) =>
+    loadProblemLeadUp(repositories, {
+      projectId: "tent",
+      plantIds: [],
+      openedAt: "2027-01-07T12:00:00.000Z"
+    })
+  );
+  expect(leadUp).toMatchObject({ earlier: { tempC: 20 }, recent: { tempC: 28 } });
+});
+
+test.each([
+  ["CREME suss", 1],
+  ["brûlée", 1],
+  ["50%", 1],
+  ["5_%", 0],
+  ["creme lemon", 0]
+])("searching for %p finds %d notes", async (query, expectedCount) => {
+  await storage.write(({ entries }) =>
+    entries.save(buildEntry({ note: "Süß, like Crème Brûlée at 50%" }))
+  );
+  expect(await storage.read(({ search }) => search.findMatches(query))).toHaveLength(
+    expectedCount
+  );
+});
