@@ -13,6 +13,7 @@ import { Platform } from "react-native";
 import { authenticator, screenPrivacy, secrets } from "@/device/expo/security";
 import { SECRET_KEYS } from "@/device/security";
 
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-local-authentication", () => ({
   SecurityLevel: { NONE: 0 },
   authenticateAsync: jest.fn(),
@@ -73,3 +74,11 @@ test.each([
     expect(otherCall).not.toHaveBeenCalled();
   }
 );
+
+test("each Android activity prevents capture under a new key", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  await screenPrivacy.hideFromAppSwitcher();
+  await screenPrivacy.hideFromAppSwitcher();
+  const [[firstKey], [secondKey]] = preventScreenCaptureAsync.mock.calls;
+  expect(secondKey).not.toBe(firstKey);
+});

@@ -1,4 +1,10 @@
-import { openConnection } from "@/device/expo/sqlite";
+import {
+  backupDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync
+} from "expo-sqlite";
+
+import { deserializeConnection, openConnection } from "@/device/expo/sqlite";
 
 const mockStatement = {
   executeForRawResultAsync: jest.fn(),
@@ -6,6 +12,8 @@ const mockStatement = {
 };
 
 jest.mock("expo-sqlite", () => ({
+  backupDatabaseAsync: jest.fn(),
+  deserializeDatabaseAsync: jest.fn(),
   openDatabaseAsync: jest.fn(async () => ({ prepareAsync: async () => mockStatement }))
 }));
 
@@ -26,4 +34,25 @@ test("keeps the statement's error when finalizing also fails", async () => {
   const connection = await openConnection();
 
   await expect(connection.runQuery("INSERT")).rejects.toThrow("disk full");
+});
+
+test("opens an unshared connection in the given directory", async () => {
+  await openConnection("file:///diary/");
+  expect(openDatabaseAsync).toHaveBeenCalledWith(
+    "cloche.db",
+    { useNewConnection: true },
+    "file:///diary/"
+  );
+});
+
+test("copies a deserialized database over the open one", async () => {
+  openDatabaseAsync.mockResolvedValueOnce("live");
+  deserializeDatabaseAsync.mockResolvedValueOnce("snapshot");
+  const connection = await openConnection();
+
+  await connection.copyFrom(await deserializeConnection(Uint8Array.of(1)));
+  expect(backupDatabaseAsync).toHaveBeenCalledWith({
+    sourceDatabase: "snapshot",
+    destDatabase: "live"
+  });
 });

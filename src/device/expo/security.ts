@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import {
   authenticateAsync,
   getEnrolledLevelAsync,
@@ -50,9 +51,10 @@ export const secrets: SecretStore = {
 };
 
 export const screenPrivacy: ScreenPrivacy = {
-  // On iOS, preventing capture can blank the views that export cards are captured from.
-  hideFromAppSwitcher: () =>
-    Platform.OS === "ios"
-      ? enableAppSwitcherProtectionAsync(1)
-      : preventScreenCaptureAsync()
+  hideFromAppSwitcher() {
+    // On iOS, preventing capture can blank the views that export cards are captured from.
+    if (Platform.OS === "ios") return enableAppSwitcherProtectionAsync(1);
+    // A recreated activity needs FLAG_SECURE again, but the library ignores a repeated key.
+    return preventScreenCaptureAsync(randomUUID());
+  }
 };

@@ -45,14 +45,13 @@ class ExpoConnection implements SqlConnection {
 }
 
 export async function openConnection(directoryUri?: string): Promise<SqlConnection> {
+  // A recreated Android activity opens the database again. The default connection is shared and
+  // reference-counted, so it would survive `close` and keep serving a deleted file.
   return new ExpoConnection(
-    await openDatabaseAsync(DATABASE_FILE_NAME, {}, directoryUri)
+    await openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true }, directoryUri)
   );
 }
 
 export async function deserializeConnection(bytes: Uint8Array): Promise<SqlConnection> {
-  // Without a new connection, every in-memory database shares one cache entry.
-  return new ExpoConnection(
-    await deserializeDatabaseAsync(bytes, { useNewConnection: true })
-  );
+  return new ExpoConnection(await deserializeDatabaseAsync(bytes));
 }
