@@ -40,6 +40,41 @@ test("clearing the cache deletes the picker's copies", async () => {
   expect(copy.exists).toBe(false);
 });
 
+test("clearing the cache on iOS deletes only the picker's inbox from tmp", async () => {
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, "tmp");
+  for (const path of ["app.cloche.diary-Inbox/sensor.csv", "WebKit/data"])
+    new File(temporaryDirectory, path).create({ intermediates: true });
+  await cache.clear();
+  expect(temporaryDirectory.list().map(({ name }) => name)).toEqual(["WebKit"]);
+});
+
+describe("a reader whose file descriptor was closed", () => {
+  const file = new File(Paths.cache, "backup.cloche");
+  const closedHandle = {
+    readBytes() {
+      throw new Error("Bad file descriptor");
+    }
+  };
+
+  beforeEach(() => {
+    file.create({ overwrite: true });
+    file.write(Uint8Array.of(1, 2, 3));
+  });
+  afterEach(() => File.prototype.open.mockRestore());
+
+  test("reopens the file and reads at the requested offset", async () => {
+    jest.spyOn(File.prototype, "open").mockReturnValueOnce(closedHandle);
+    const reader = await cache.openReader(file.uri);
+    expect([...(await reader.read(1, 2))]).toEqual([2, 3]);
+  });
+
+  test("rejects when the reopened file fails too", async () => {
+    jest.spyOn(File.prototype, "open").mockReturnValue(closedHandle);
+    const reader = await cache.openReader(file.uri);
+    await expect(reader.read(1, 2)).rejects.toThrow("Bad file descriptor");
+  });
+});
+
 describe("the database files", () => {
   const directory = new Directory(Paths.document, "database");
   const driver = createDatabaseDriver(directory);

@@ -1,6 +1,9 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 
-import type { FileCache, FileStore } from "../files";
+import type { Bytes } from "@/domain/bytes";
+
+import type { ByteReader, FileCache, FileStore } from "../files";
 
 const OUTGOING_DIRECTORY = "Outgoing";
 
@@ -15,6 +18,39 @@ const CACHE_DIRECTORIES = [
 
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+/** The iOS document picker leaves a second copy of each file in `tmp/<bundle id>-Inbox`. */
+function deletePickerInbox(): void {
+  const temporaryDirectory = new Directory(Paths.document.parentDirectory, "tmp");
+  if (!temporaryDirectory.exists) return;
+  for (const entry of temporaryDirectory.list()) {
+    if (entry.name.endsWith("-Inbox")) entry.delete();
+  }
+}
+
+function openFileReader(file: File): ByteReader {
+  let handle = file.open(FileMode.ReadOnly);
+
+  function readRange(offset: number, length: number): Bytes {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  }
+
+  return {
+    size: file.size,
+    async read(offset, length) {
+      try {
+        return readRange(offset, length);
+      } catch {
+        // For a content URI, expo-file-system 57 does not retain the ParcelFileDescriptor,
+        // so Android's garbage collector can close an open handle.
+        handle = file.open(FileMode.ReadOnly);
+        return readRange(offset, length);
+      }
+    },
+    close: () => handle.close()
+  };
 }
 
 export function createFileStore(root: Directory): FileStore {
@@ -52,18 +88,7 @@ export function createFileStore(root: Directory): FileStore {
 export const cache: FileCache = {
   readFile: (uri) => new File(uri).bytes(),
   deleteFile: async (uri) => deleteIfExists(new File(uri)),
-  async openReader(uri) {
-    const file = new File(uri);
-    const handle = file.open(FileMode.ReadOnly);
-    return {
-      size: file.size,
-      async read(offset, length) {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      },
-      close: () => handle.close()
-    };
-  },
+  openReader: async (uri) => openFileReader(new File(uri)),
   async createWriter(name) {
     const file = new File(Paths.cache, OUTGOING_DIRECTORY, name);
     // Opening for writing does not truncate, so the file is recreated first.
@@ -80,5 +105,6 @@ export const cache: FileCache = {
   async clear() {
     for (const name of CACHE_DIRECTORIES)
       deleteIfExists(new Directory(Paths.cache, name));
+    if (Platform.OS === "ios") deletePickerInbox();
   }
 };
