@@ -7,7 +7,28 @@ const BRAND_COLOR = "#166534";
 /** A development build needs the network to reach Metro. Never set this for a release. */
 const isDevelopmentBuild = process.env.CLOCHE_DEVELOPMENT_BUILD === "1";
 
+/** Declared by ShortcutBadger, a Maven dependency of expo-notifications. Cloche sets no badge. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE"
+];
+
 const BLOCKED_PERMISSIONS = [
+  ...LAUNCHER_BADGE_PERMISSIONS,
   ...(isDevelopmentBuild ? [] : ["android.permission.INTERNET"]),
   "android.permission.ACCESS_FINE_LOCATION",
   "android.permission.READ_EXTERNAL_STORAGE",
@@ -30,7 +51,12 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: "app.cloche.diary", supportsTablet: true },
+  ios: {
+    bundleIdentifier: "app.cloche.diary",
+    supportsTablet: true,
+    // Without this key, the permission prompt asks for the precise location.
+    infoPlist: { NSLocationDefaultAccuracyReduced: true }
+  },
   android: {
     package: "app.cloche.diary",
     allowBackup: false,
@@ -84,7 +110,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           "Cloche reads your latitude once to work out daylight hours."
       }
-    ]
+    ],
+    "react-native-quick-crypto"
   ]
 };
 

@@ -73,6 +73,10 @@ test("Android removes the INTERNET permission", () => {
   assert.ok(blockedPermissions.includes("android.permission.INTERNET"));
 });
 
+test("Android removes the launcher badge permissions", () => {
+  assert.ok(blockedPermissions.includes("android.permission.READ_APP_BADGE"));
+});
+
 test("every permission of the app and its libraries is allowed or blocked", () => {
   const libraryManifests = readLibraryManifests();
   const unexpectedPermissions = [appManifest, ...libraryManifests]
@@ -112,6 +116,13 @@ test("iOS declares no microphone, motion or background location use", () => {
   assert.doesNotMatch(
     readGeneratedFile("ios/Cloche/Info.plist"),
     /NS(Microphone|Motion|LocationAlways\w*)UsageDescription/
+  );
+});
+
+test("iOS asks for the approximate location", () => {
+  assert.match(
+    readGeneratedFile("ios/Cloche/Info.plist"),
+    /<key>NSLocationDefaultAccuracyReduced<\/key>\s*<true\/>/
   );
 });
 
