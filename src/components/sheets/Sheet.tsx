@@ -1,7 +1,14 @@
-import { useEffect, type ReactNode } from "react";
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from "react";
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View
+} from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 import Animated, {
   useAnimatedStyle,
@@ -17,10 +24,13 @@ import { IconButton } from "../controls/IconButton";
 import { Row, Stack } from "../layout/Stack";
 import { Text } from "../Text";
 import { useBackButton } from "../useBackButton";
+import { useLayoutSize } from "../useLayoutSize";
 
 const ENTER_OFFSET = 64;
 const DISMISS_DISTANCE = 80;
 const SETTLE_ANIMATION = { duration: 140 };
+/** Leaves room for the hint or error below a focused input. */
+const INPUT_CLEARANCE = 32;
 
 export interface SheetProps {
   title: string;
@@ -66,8 +76,13 @@ function SheetPanel({ title, footer, onClose, children }: SheetProps): ReactNode
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which the panel already pads.
+      keyboardVerticalOffset={-insets.bottom}
       role="dialog"
       aria-modal
+      // React Native's View does not translate `aria-modal`.
+      accessibilityViewIsModal
+      onAccessibilityEscape={() => onClose()}
       aria-label={title}
       style={[styles.container, { paddingTop: insets.top + 16 }]}
     >
@@ -91,9 +106,9 @@ function SheetPanel({ title, footer, onClose, children }: SheetProps): ReactNode
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <SheetScrollView>
           <Stack style={styles.section}>{children}</Stack>
-        </ScrollView>
+        </SheetScrollView>
         {footer ? (
           <Stack gap={8} style={styles.section}>
             {footer}
@@ -101,6 +116,49 @@ function SheetPanel({ title, footer, onClose, children }: SheetProps): ReactNode
         ) : null}
       </Animated.View>
     </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * Keeps the focused input in view while the keyboard shrinks the panel. KeyboardAwareScrollView
+ * assumes a fixed frame, so inside KeyboardAvoidingView it would count the keyboard twice.
+ */
+function SheetScrollView({ children }: PropsWithChildren): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const scrollOffsetRef = useRef(0);
+  const [{ height: viewportHeight }, handleLayout] = useLayoutSize();
+  const focusedInputTag = useKeyboardState(({ isVisible, target }) =>
+    isVisible ? target : null
+  );
+
+  useEffect(() => {
+    if (focusedInputTag === null || viewportHeight === 0 || !contentRef.current) return;
+    // The callback does not run for an input outside `contentRef`, such as another sheet's.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, height) => {
+        const minOffset = Math.min(top, top + height + INPUT_CLEARANCE - viewportHeight);
+        if (scrollOffsetRef.current < minOffset)
+          scrollViewRef.current?.scrollTo({ y: minOffset, animated: false });
+      }
+    );
+  }, [focusedInputTag, viewportHeight]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      // On iOS, bouncing content that fits would take vertical drags from the time dial.
+      alwaysBounceVertical={false}
+      scrollEventThrottle={16}
+      onLayout={handleLayout}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
+    >
+      <View ref={contentRef}>{children}</View>
+    </ScrollView>
   );
 }
 
