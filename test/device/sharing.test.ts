@@ -1,8 +1,10 @@
+import { setStringAsync } from "expo-clipboard";
 import { PixelRatio, Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
-import { viewCapture } from "@/device/expo/sharing";
+import { clipboard, viewCapture } from "@/device/expo/sharing";
 
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
 
 test.each([
@@ -22,3 +24,8 @@ test.each([
     });
   }
 );
+
+test("text is copied to the clipboard", async () => {
+  await clipboard.copyText("Day 12");
+  expect(setStringAsync).toHaveBeenCalledWith("Day 12");
+});
