@@ -31,6 +31,7 @@ module.exports = {
       ...shared,
       displayName: "native",
       preset: "jest-expo",
+      transform: { "\\.mjs$": "babel-jest" },
       setupFiles: ["<rootDir>/test/support/nativeSetup.js"],
       testMatch: ["<rootDir>/test/{app,device}/**/*.test.{ts,tsx}"],
       transformIgnorePatterns: [

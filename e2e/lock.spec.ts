@@ -20,6 +20,7 @@ async function leaveAndReturn(app: AppDriver, returnTime = "2027-01-07T12:03") {
 /** Checks both the rendered text and the accessibility tree. */
 async function expectLocked({ page }: AppDriver) {
   await expect(page.getByRole("dialog", { name: "Biometric prompt" })).toBeVisible();
+  await expect(page.locator(':has(+ [aria-label="Cloche"])')).toHaveCSS("opacity", "0");
   const diaryContent = /Secret|Grows|January|Delete/;
   expect(await page.locator("body").innerText()).not.toMatch(diaryContent);
   expect(await page.locator("body").ariaSnapshot()).not.toMatch(diaryContent);

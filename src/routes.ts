@@ -56,7 +56,7 @@ export type StackParams = {
   Search: undefined;
   Compare: { plant: Plant; otherId?: string };
   VpdCalculator: undefined;
-  LightCalculator: undefined;
+  DailyLight: undefined;
   Studio: { projectId?: string; plantId?: string; entryId?: string };
   Backup: undefined;
 };

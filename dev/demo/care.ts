@@ -28,7 +28,7 @@ export async function addDemoCare(
       title: "",
       dueDate: getDate(0),
       repeatDays: null,
-      snoozedUntil: null,
+      snooze: null,
       ...task
     });
   }

@@ -88,6 +88,11 @@
   box-shadow: 0 4px 16px #0006;
 }
 
+/* A browser's Tab key would otherwise reach the transparent screens under the lock. */
+[aria-hidden="true"]:has(+ [aria-label="Cloche"]) {
+  visibility: hidden;
+}
+
 @media (max-width: 899px) {
   .phone {
     width: 100%;

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 
 import type { AppActivity } from "@/device/system";
+import { formatDate } from "@/domain/dateText";
 
 import type { ToggleName } from "../../dev/standIns/toggles";
 
@@ -138,13 +139,9 @@ export class AppDriver {
     await button?.waitForElementState("hidden");
   }
 
-  /** `date` must be within one month of the month that the calendar opens on. */
+  /** `date` must be in the month that the calendar opens on. */
   async pickDate(label: string, date: string): Promise<void> {
-    const [year, month = 1, day] = date.split("-").map(Number);
-    await this.tap(new RegExp(`^${label}:`));
-    await this.page
-      .getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`)
-      .dispatchEvent("click");
+    await this.tap(new RegExp(`^${label}:`), formatDate(date));
   }
 
   async expectText(...texts: (string | RegExp)[]): Promise<void> {

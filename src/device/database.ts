@@ -6,7 +6,7 @@ export interface SqlConnection {
   /** Runs any number of statements that have no parameters. */
   runScript(script: string): Promise<void>;
   serialize(): Promise<Uint8Array>;
-  /** Overwrites this database with `source`, atomically. Android does not report a failure. */
+  /** Overwrites this database with `source`, atomically. Android does not report every failure. */
   copyFrom(source: SqlConnection): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 
@@ -62,4 +63,12 @@ export function formatAge(since: LocalDate, today: LocalDate): string {
 /** "Yesterday, 19:10 to today, 08:00" */
 export function formatTimeSpan(start: Instant, end: Instant, today: LocalDate): string {
   return `${capitalizeText(formatDateTime(start, today))} to ${formatDateTime(end, today)}`;
+}
+
+/** "9 Dec", or "Dec 2026" on an axis that spans most of a year. */
+export function formatAxisDate(
+  timeMs: number,
+  [startMs, endMs]: [number, number]
+): string {
+  return format(timeMs, endMs - startMs > 300 * millisecondsInDay ? "MMM yyyy" : "d MMM");
 }

@@ -1,5 +1,10 @@
 import { listUnknownStrengths, type Mix } from "./lab/mix";
-import type { EntryDraft, EntryType, LogEntry } from "./logEntry";
+import {
+  NON_WATERING_KINDS,
+  type EntryDraft,
+  type EntryType,
+  type LogEntry
+} from "./logEntry";
 import { QUANTITIES } from "./quantities";
 
 /** The latest entry of each type in one project, by `at`. */
@@ -13,6 +18,9 @@ export function prefillEntry(
   draft: EntryDraft,
   { climate, water, training }: LatestEntries
 ): EntryDraft {
+  // Repeating a foliar spray's kind would keep the next watering from counting as one.
+  const watering =
+    water?.waterKind && NON_WATERING_KINDS.includes(water.waterKind) ? null : water;
   return {
     ...draft,
     tempC: climate?.tempC ?? null,
@@ -20,8 +28,9 @@ export function prefillEntry(
     ph: water?.ph ?? null,
     ecMs: water?.ecMs ?? null,
     // `waterMl` is a total, so it carries over only to the same number of plants.
-    waterMl: water?.plantIds.length === draft.plantIds.length ? water.waterMl : null,
-    waterKind: water?.waterKind ?? null,
+    waterMl:
+      watering?.plantIds.length === draft.plantIds.length ? watering.waterMl : null,
+    waterKind: watering?.waterKind ?? null,
     technique: training?.technique ?? null
   };
 }

@@ -8,7 +8,7 @@ import {
   type EntryMeasurement,
   type LogEntry
 } from "./logEntry";
-import { joinParts } from "./text";
+import { joinNames, joinParts } from "./text";
 import type { Units } from "./units";
 
 export interface EntryValue {
@@ -39,7 +39,7 @@ export function listEntryValues(entry: LogEntry, units: Units): EntryValue[] {
     });
   const vpd = calculateVpd(entry);
   if (vpd !== null)
-    values.push({ key: "vpd", label: "VPD", value: `${vpd.toFixed(2)} kPa` });
+    values.push({ key: "vpd", label: "VPD", value: units.formatValue("vpd", vpd) });
   return values;
 }
 
@@ -54,7 +54,5 @@ export function describeEntryValues(entry: LogEntry, units: Units): string {
 
 export function describePlantNames(names: string[]): string {
   if (names.length === 0) return "Whole grow";
-  return names.length > MAX_LISTED_PLANTS
-    ? `${names.length} plants`
-    : [...names].sort().join(", ");
+  return names.length > MAX_LISTED_PLANTS ? `${names.length} plants` : joinNames(names);
 }

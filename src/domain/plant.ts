@@ -29,6 +29,11 @@ export interface StageFields {
   harvestDate: LocalDate | null;
 }
 
+export interface PlantMove {
+  at: Instant;
+  fromProjectId: string;
+}
+
 export const SEXES = {
   unknown: "Not known",
   female: "Female",
@@ -48,8 +53,7 @@ export interface Plant extends StageFields, ScheduleAssignment {
   isKeeper: boolean;
   score: number | null;
   wetWeightG: number | null;
-  /** The date of its last move between projects. */
-  movedDate: LocalDate | null;
+  moves: PlantMove[];
 }
 
 export interface PlantSummary extends Plant {
@@ -85,7 +89,7 @@ export function createPlant(id: string, projectId: string): Plant {
     isKeeper: false,
     score: null,
     wetWeightG: null,
-    movedDate: null,
+    moves: [],
     stageChanges: [],
     stage: "seedling",
     flowerStart: null,

@@ -1,6 +1,6 @@
 import type { UnitSettings } from "./settings";
 
-export const LITRES_PER_GALLON = 3.785411784;
+const LITRES_PER_GALLON = 3.785411784;
 
 /** A display unit: displayed value = metric value × `scale` + `offset`. */
 export interface Unit {

@@ -125,7 +125,12 @@ export function applyPlantDates(
     plant.stageChanges.length > 0
       ? plant
       : { ...plant, ...toStageFields([initialChange]) };
-  const dated = setFlowerStart(setGermDate(started, dates.germDate), dates.flowerStart);
+  // A return to veg after harvest starts a new cycle, and leaves the last one in the history.
+  const isNewCycle = !isActive(started) && isVegetative(dates);
+  const dated = setFlowerStart(
+    setGermDate(started, dates.germDate),
+    isNewCycle ? started.flowerStart : dates.flowerStart
+  );
 
   const isStageUnchanged = dates.stage === getPlantProgress(started, today).stage;
   if (isStageUnchanged || (dates.stage === "flower" && dated.stage === "flower"))

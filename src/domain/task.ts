@@ -1,4 +1,10 @@
-import { addCalendarDays, toLocalDate, type Instant, type LocalDate } from "./calendar";
+import {
+  addCalendarDays,
+  toLocalDate,
+  type DateRange,
+  type Instant,
+  type LocalDate
+} from "./calendar";
 import type { LogTarget } from "./logEntry";
 import { toAllDayDueTime, type Reminder } from "./reminders/reminder";
 
@@ -14,7 +20,8 @@ export interface Task {
   /** For a watering task, this applies only until a watering has been logged. */
   dueDate: LocalDate;
   repeatDays: number | null;
-  snoozedUntil: LocalDate | null;
+  /** Applies only while the task is still scheduled for `from`, so a watering or a new date ends it. */
+  snooze: DateRange | null;
 }
 
 export interface TaskSummary extends Task {
@@ -24,18 +31,20 @@ export interface TaskSummary extends Task {
   isPaused: boolean;
 }
 
-export function getTaskDueDate({
+function getScheduledDate({
   kind,
   dueDate,
   repeatDays,
-  snoozedUntil,
   subject
 }: TaskSummary): LocalDate {
-  const scheduledDate =
-    kind === "watering" && subject.lastWateredAt && repeatDays
-      ? addCalendarDays(toLocalDate(subject.lastWateredAt), repeatDays)
-      : dueDate;
-  return snoozedUntil && snoozedUntil > scheduledDate ? snoozedUntil : scheduledDate;
+  return kind === "watering" && subject.lastWateredAt && repeatDays
+    ? addCalendarDays(toLocalDate(subject.lastWateredAt), repeatDays)
+    : dueDate;
+}
+
+export function getTaskDueDate(task: TaskSummary): LocalDate {
+  const scheduledDate = getScheduledDate(task);
+  return task.snooze?.from === scheduledDate ? task.snooze.to : scheduledDate;
 }
 
 /** Returns the next occurrence of a completed task, or null when it does not repeat. */
@@ -44,7 +53,7 @@ export function advanceTask(task: Task, today: LocalDate): Task | null {
   return {
     ...task,
     dueDate: addCalendarDays(today, task.repeatDays),
-    snoozedUntil: null
+    snooze: null
   };
 }
 
@@ -52,7 +61,10 @@ export function snoozeTask(task: TaskSummary, dayCount: number, today: LocalDate
   const dueDate = getTaskDueDate(task);
   return {
     ...task,
-    snoozedUntil: addCalendarDays(dueDate > today ? dueDate : today, dayCount)
+    snooze: {
+      from: getScheduledDate(task),
+      to: addCalendarDays(dueDate > today ? dueDate : today, dayCount)
+    }
   };
 }
 

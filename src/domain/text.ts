@@ -70,3 +70,15 @@ export function compareText(left: string, right: string): number {
 export function appendToName(name: string, suffix: string): string {
   return name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
 }
+
+/** "Plant 2, Plant 10" */
+export function joinNames(names: string[]): string {
+  return sortByName(names.map((name) => ({ name })))
+    .map(({ name }) => name)
+    .join(", ");
+}
+
+/** Whether `name` needs the full width of a phone, rather than sharing its line. */
+export function isLongName(name = ""): boolean {
+  return name.length > 32;
+}

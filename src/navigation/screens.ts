@@ -16,7 +16,7 @@ import { JarScreen } from "@/features/harvest/screens/JarScreen";
 import { LabelsScreen } from "@/features/harvest/screens/LabelsScreen";
 import { ScanScreen } from "@/features/harvest/screens/ScanScreen";
 import { CompareScreen } from "@/features/insights/screens/CompareScreen";
-import { LightCalculatorScreen } from "@/features/insights/screens/LightCalculatorScreen";
+import { DailyLightScreen } from "@/features/insights/screens/DailyLightScreen";
 import { SearchScreen } from "@/features/insights/screens/SearchScreen";
 import { VpdCalculatorScreen } from "@/features/insights/screens/VpdCalculatorScreen";
 import { EntryScreen } from "@/features/journal/screens/EntryScreen";
@@ -75,7 +75,7 @@ export const SCREEN_GETTERS: {
   Search: () => SearchScreen,
   Compare: () => CompareScreen,
   VpdCalculator: () => VpdCalculatorScreen,
-  LightCalculator: () => LightCalculatorScreen,
+  DailyLight: () => DailyLightScreen,
   Studio: () => StudioScreen,
   Backup: () => BackupScreen
 };

@@ -6,7 +6,7 @@ import {
 } from "@reduxjs/toolkit";
 
 import type { Services } from "@/services";
-import { sweepTemporaryFiles } from "@/services/vault/importPhotos";
+import { deleteTemporaryFiles } from "@/services/vault/temporaryFiles";
 
 import { api } from "./api";
 import { mergeSettings, openDiary } from "./diarySlice";
@@ -32,7 +32,7 @@ export function createMaintenanceMiddleware(services: Services): Middleware {
     async effect(_action, { delay, dispatch, unsubscribe }) {
       unsubscribe();
       await delay(MAINTENANCE_DELAY_MS);
-      await sweepTemporaryFiles(services);
+      await deleteTemporaryFiles(services);
       dispatch(api.util.invalidateTags(["Photo"]));
     }
   });

@@ -9,7 +9,10 @@ import { enterForeground } from "./events";
 import type { AppDispatch } from "./store";
 
 /** Opens the diary and connects the store to the device's events. Returns a stop function. */
-export function startApp({ device, lock }: Services, dispatch: AppDispatch): () => void {
+export function startApp(
+  { device, lock, storage }: Services,
+  dispatch: AppDispatch
+): () => void {
   let clockTimer: ReturnType<typeof setTimeout>;
 
   /** Repeats at each minute boundary, so that day counts advance at midnight. */
@@ -38,5 +41,7 @@ export function startApp({ device, lock }: Services, dispatch: AppDispatch): () 
   return () => {
     clearTimeout(clockTimer);
     unsubscribe();
+    // Android remounts the app when it recreates the activity.
+    void storage.close();
   };
 }

@@ -30,7 +30,7 @@ test("a later interval is never shorter than the default", () => {
   expect(getIntervalAfter(200, 48)).toBe(48);
 });
 
-test("a jar's own interval replaces the ladder", () => {
+test("a jar's own interval replaces the default intervals", () => {
   expect(getIntervalAfter(400, 8, buildJar({ burpIntervalH: 12 }))).toBe(12);
 });
 

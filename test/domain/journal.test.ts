@@ -63,3 +63,9 @@ test("the timeline holds back milestones older than the loaded entries", () => {
     "entry"
   ]);
 });
+
+test("prefill does not repeat the kind of a foliar spray", () => {
+  expect(
+    prefillEntry(buildEntry(), { water: buildEntry({ waterKind: "foliar" }) }).waterKind
+  ).toBeNull();
+});

@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 
 import { addCalendarDays, toLocalDate } from "@/domain/calendar";
 import { listKeys } from "@/domain/collections";
+import { mergeEdit } from "@/domain/edits";
 import { createPlant, generateNumberedNames, isActive, STAGES } from "@/domain/plant";
 import { getPlantProgress } from "@/domain/plantProgress";
 import { describeOutlook } from "@/domain/plantText";
@@ -174,4 +175,22 @@ test("numbered names continue after the existing ones", () => {
     "Lemon 4",
     "Lemon 5"
   ]);
+});
+
+test("editing a harvested plant back to veg keeps its flowering in the history", () => {
+  const harvested = buildPlant({ flower: "2026-11-01", drying: "2027-01-05" });
+  const { stageChanges } = applyPlantDates(
+    harvested,
+    { stage: "veg", germDate: null, flowerStart: null },
+    TODAY
+  );
+  expect(stageChanges.map(({ stage }) => stage)).toEqual(["flower", "drying", "veg"]);
+});
+
+test("a rename keeps a stage change that was made while the form was open", () => {
+  const original = buildPlant();
+  const current = changeStage(original, { stage: "done", date: TODAY }, TODAY);
+  expect(
+    mergeEdit(current, { original, edited: { ...original, name: "Renamed" } })
+  ).toEqual({ ...current, name: "Renamed" });
 });

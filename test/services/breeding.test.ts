@@ -1,7 +1,11 @@
 import { getCrossName, getPollinationStatus } from "@/domain/genetics/pollination";
 import { getExpectedHarvest } from "@/domain/plantProgress";
 import { createStrain } from "@/domain/strain";
-import { listPollinations, savePollination } from "@/services/genetics/pollinations";
+import {
+  collectSeeds,
+  listPollinations,
+  savePollination
+} from "@/services/genetics/pollinations";
 import { sowSeeds } from "@/services/genetics/propagation";
 
 import { buildLot, buildPlant } from "../support/records";
@@ -106,4 +110,21 @@ test.each([
   expect(getExpectedHarvest({ ...plant, strain: { type, floweringDays: 60 } })).toBe(
     expected
   );
+});
+
+test("collecting again corrects the seed lot", async () => {
+  await writeWith(savePollination, POLLINATION);
+  const [pollination] = await services.storage.read(listPollinations);
+  for (const seedCount of [30, 32])
+    await writeWith(collectSeeds, {
+      pollination,
+      seedCount,
+      createsStrain: true,
+      strainName: "Cross",
+      storage: ""
+    });
+  expect(await services.storage.read(({ stash }) => stash.list())).toMatchObject([
+    { kind: "seed", quantity: 32 },
+    { kind: "pollen" }
+  ]);
 });

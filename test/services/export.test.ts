@@ -45,6 +45,16 @@ describe("a card", () => {
     expect(summary.vpdKpa).toBeCloseTo(1.349, 3);
   });
 
+  test("shows the light hours of its own period", async () => {
+    const data = await loadData([], {
+      lightHours: 12,
+      lightChanges: [{ date: "2027-07-01", fromHours: 18, toHours: 12 }]
+    });
+    expect(buildCard(data, DEFAULT_CARD_TOGGLES, null, units).details).toEqual([
+      "Indoor · 18 h light"
+    ]);
+  });
+
   test("has no climate badge without readings", async () => {
     expect(
       buildCard(

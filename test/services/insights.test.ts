@@ -1,8 +1,9 @@
 import { splitAtGaps } from "@/domain/insights/series";
+import { moveToProject } from "@/domain/plantResidence";
 import { loadChartData } from "@/services/insights/chartData";
-import { loadProblemLeadUp } from "@/services/insights/problemLeadUp";
+import { loadPrecedingPeriods } from "@/services/insights/precedingPeriods";
 
-import { buildEntry, buildPlant } from "../support/records";
+import { buildEntry, buildPlant, buildProject } from "../support/records";
 import { readSensorLines, SENSOR_HEADER } from "../support/sensors";
 import { openSeededServices } from "../support/testDevice";
 
@@ -46,12 +47,26 @@ test("an hour's VPD is the mean over its readings", async () => {
   expect((await summarize()).vpdKpa).toBeCloseTo(1.349, 3);
 });
 
-test("a plant excludes the readings from before it moved in", async () => {
+test("a moved plant keeps the readings from its time in the old grow", async () => {
   await importLines("file", ["2026-12-20 10:00,10,50", "2027-01-05 10:00,26,50"]);
+  await storage.write(async ({ plants, projects }) => {
+    await projects.save(buildProject({ id: "other" }));
+    await plants.save(moveToProject(buildPlant(), "other", new Date("2027-01-01")));
+  });
+  expect((await summarize({ projectId: "other", plantId: "lemon" })).tempC).toBe(10);
+});
+
+test("a plant's readings cover only its life, in local days", async () => {
+  setTimeZone("America/Los_Angeles");
+  await importLines("file", [
+    "2026-11-30 20:00,40,50",
+    "2026-12-05 20:00,20,50",
+    "2026-12-20 10:00,40,50"
+  ]);
   await storage.write(({ plants }) =>
-    plants.update("lemon", { movedDate: "2027-01-01" })
+    plants.save(buildPlant({ veg: "2026-12-01", dead: "2026-12-05" }))
   );
-  expect((await summarize({ plantId: "lemon" })).tempC).toBe(26);
+  expect((await summarize({ plantId: "lemon" })).tempC).toBe(20);
 });
 
 test("the share in range uses the band of the stage at each reading", async () => {
@@ -84,21 +99,21 @@ test("a line is split where readings are missing", () => {
   ]);
 });
 
-test("a problem's lead-up compares two consecutive periods of ten days", async () => {
+test("a problem compares two consecutive periods of ten days", async () => {
   await importLines("file", [
     "2026-12-17 10:00,1,50",
     "2026-12-20 10:00,20,50",
     "2027-01-02 10:00,28,50",
     "2027-01-08 10:00,1,50"
   ]);
-  const leadUp = await storage.read((repositories) =>
-    loadProblemLeadUp(repositories, {
+  const periods = await storage.read((repositories) =>
+    loadPrecedingPeriods(repositories, {
       projectId: "tent",
       plantIds: [],
       openedAt: "2027-01-07T12:00:00.000Z"
     })
   );
-  expect(leadUp).toMatchObject({ earlier: { tempC: 20 }, recent: { tempC: 28 } });
+  expect(periods).toMatchObject({ earlier: { tempC: 20 }, recent: { tempC: 28 } });
 });
 
 test.each([

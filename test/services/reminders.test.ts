@@ -133,3 +133,17 @@ test("for any sequence of diaries, the pending set equals the plan, is in the fu
     15
   );
 });
+
+test("a watering ends a watering reminder's snooze", async () => {
+  const { storage } = await openDiaryWithTask({
+    kind: "watering",
+    repeatDays: 2,
+    snooze: { from: "2027-01-10", to: "2027-01-20" }
+  });
+  await storage.write(({ entries }) =>
+    entries.save(buildEntry({ type: "water", at: "2027-01-07T10:00:00.000Z" }))
+  );
+  expect(await storage.read(listReminders)).toMatchObject([
+    { dueAt: "2027-01-09T09:00:00.000Z" }
+  ]);
+});

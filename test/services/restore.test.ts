@@ -3,10 +3,11 @@ import Database from "better-sqlite3";
 import { createServices } from "@/services";
 import { createBackup } from "@/services/backup/createBackup";
 import { rememberPassword } from "@/services/backup/passwordCheck";
+import { deleteAllData } from "@/services/deleteAllData";
 import { CancellationError, ProgressTracker } from "@/services/progressTracker";
-import { deleteAllData, startNewDiary } from "@/services/reset";
+import { startNewDiary } from "@/services/startNewDiary";
 import { loadDiary } from "@/services/startup";
-import { sweepTemporaryFiles } from "@/services/vault/importPhotos";
+import { deleteTemporaryFiles } from "@/services/vault/temporaryFiles";
 
 import { webCipher } from "../../dev/standIns/cipher";
 import {
@@ -82,7 +83,7 @@ test.each([
 
       injection.isEnabled = false;
       const relaunched = await openTestServices(services.device);
-      await sweepTemporaryFiles(relaunched);
+      await deleteTemporaryFiles(relaunched);
       await relaunched.vault.purgeDeletedPhotos();
 
       const diary = dumpDiary(services.device);
@@ -189,7 +190,7 @@ describe("with a database that cannot be opened", () => {
     expect(dumpDiary(services.device)).toEqual(newDiary);
   });
 
-  test("a new diary adopts the vault's photos", async () => {
+  test("a new diary imports the vault's photos", async () => {
     await services.device.files.writeFile("photos/kept.jpg", Buffer.from("photo"));
     await startNewDiary(services, new ProgressTracker());
     expect(services.device.database.listRows("photos")).toMatchObject([{ id: "kept" }]);

@@ -167,3 +167,9 @@ test("the hourly counts do not depend on how the file is written", async () => {
     60
   );
 });
+
+test("rejects two-digit years that come first", async () => {
+  await expect(
+    readSensorLines([SENSOR_HEADER, "26-12-20 10:00,22,55", "26-12-21 10:00,22,55"])
+  ).rejects.toThrow("which part is the year");
+});

@@ -1,7 +1,8 @@
 import { crc32 } from "node:zlib";
 
 import { saveEntry } from "@/services/journal";
-import { stagePhotos, sweepTemporaryFiles } from "@/services/vault/importPhotos";
+import { stagePhotos } from "@/services/vault/importPhotos";
+import { deleteTemporaryFiles } from "@/services/vault/temporaryFiles";
 
 import { createTaggedJpeg } from "../support/images";
 import { pickImage, savePhotoEntry } from "../support/photos";
@@ -69,7 +70,7 @@ test("after a crash between the files and their row, the next launch deletes the
   );
 
   const relaunched = await openTestServices(device);
-  await sweepTemporaryFiles(relaunched);
+  await deleteTemporaryFiles(relaunched);
   await relaunched.vault.purgeDeletedPhotos();
   expect(device.files.listPaths()).toEqual([]);
 });
@@ -98,7 +99,7 @@ test("removing a photo from one entry leaves the photos of the others", async ()
 
 test("a file that no row references is never deleted", async () => {
   await device.files.writeFile("photos/unreferenced.jpg", createTaggedJpeg());
-  await sweepTemporaryFiles(services);
+  await deleteTemporaryFiles(services);
   await vault.purgeDeletedPhotos();
   expect(device.files.listPaths()).toEqual(["photos/unreferenced.jpg"]);
 });
@@ -106,7 +107,7 @@ test("a file that no row references is never deleted", async () => {
 test("the picker's pending photo is saved before the cache is cleared", async () => {
   const image = pickImage(device);
   device.imagePicker.takePendingImages = async () => [image];
-  await sweepTemporaryFiles(services);
+  await deleteTemporaryFiles(services);
   expect(device.database.listRows("photos")).toHaveLength(1);
 });
 

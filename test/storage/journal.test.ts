@@ -1,5 +1,7 @@
 import * as fc from "fast-check";
 
+import { createProblem } from "@/domain/problem";
+import { deleteProject } from "@/services/projects";
 import { getNextCursor } from "@/storage/repositories/paging";
 
 import { assertProperty } from "../support/property";
@@ -127,4 +129,27 @@ test("paging returns every entry once, including entries with equal times", asyn
     ),
     10
   );
+});
+
+test("deleting a grow keeps the entries that its plants left in another grow", async () => {
+  const { storage, device } = await openDiaryWith([{ plantIds: ["a"] }]);
+  await storage.write(async (repositories) => {
+    await repositories.projects.save(buildProject({ id: "other" }));
+    await repositories.plants.update("a", { projectId: "other" });
+    await deleteProject(repositories, "other");
+  });
+  expect(device.database.listRows("entries")).toHaveLength(1);
+});
+
+test("deleting a plant deletes only the problems that were exclusively its own", async () => {
+  const { storage, device } = await openDiaryWith([]);
+  await storage.write(async ({ plants, problems }) => {
+    await problems.save({ ...createProblem("own", "tent", new Date()), plantIds: ["a"] });
+    await problems.save({
+      ...createProblem("shared", "tent", new Date()),
+      plantIds: ["a", "b"]
+    });
+    await plants.delete("a");
+  });
+  expect(device.database.listRows("problems")).toMatchObject([{ id: "shared" }]);
 });

@@ -88,7 +88,7 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
     title: "Inspect",
     dueDate: "2027-01-10",
     repeatDays: null,
-    snoozedUntil: null,
+    snooze: null,
     ...overrides
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { TouchableRipple } from "react-native-paper";
 
 import { createStylesHook, usePalette } from "@/theme/styles";
@@ -6,6 +6,8 @@ import { FONTS, MIN_TARGET_SIZE, RADIUS } from "@/theme/tokens";
 
 import { Icon, type IconName } from "../Icon";
 import { Text } from "../Text";
+
+const DOUBLE_TAP_MS = 700;
 
 export interface Action {
   label: string;
@@ -17,6 +19,8 @@ interface Props extends Action {
   icon?: IconName;
   destructive?: boolean;
   disabled?: boolean;
+  /** For an action that would otherwise be recorded twice. */
+  ignoresDoubleTap?: boolean;
   /** Takes a share of the free width in a `Row`. */
   fill?: boolean;
   accessibilityLabel?: string;
@@ -30,6 +34,7 @@ export function Button({
   icon,
   destructive,
   disabled,
+  ignoresDoubleTap,
   fill,
   accessibilityLabel = label
 }: Props): ReactNode {
@@ -38,13 +43,22 @@ export function Button({
   const color = usePalette()[tone];
   const labelTone = variant === "filled" ? "onAccent" : tone;
 
+  const lastPressMsRef = useRef(-Infinity);
+
+  function handlePress(): void {
+    const nowMs = performance.now();
+    if (ignoresDoubleTap && nowMs - lastPressMsRef.current < DOUBLE_TAP_MS) return;
+    lastPressMsRef.current = nowMs;
+    onPress();
+  }
+
   return (
     <TouchableRipple
       borderless
       role="button"
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[
         styles.button,
         variant === "filled" && { backgroundColor: color },

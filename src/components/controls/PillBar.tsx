@@ -8,19 +8,13 @@ import type { SelectionProps } from "./ChipGroup";
 
 const LEADING_SPACE = 120;
 
-interface Props<Value> extends SelectionProps<Value> {
-  /** "tab" switches sections; "radio" filters a list. */
-  role?: "tab" | "radio";
-}
-
 /** A horizontally scrolling single selection that keeps the selected pill in view. */
 export function PillBar<Value>({
   label,
   options,
   value,
-  onChange,
-  role = "tab"
-}: Props<Value>): ReactNode {
+  onChange
+}: SelectionProps<Value>): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
   const selectedOffset = offsets[String(value)];
@@ -34,8 +28,8 @@ export function PillBar<Value>({
     <ScrollView
       ref={scrollRef}
       horizontal
-      role={role === "tab" ? "tablist" : "radiogroup"}
-      aria-label={label}
+      role="tablist"
+      accessibilityLabel={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
@@ -50,7 +44,7 @@ export function PillBar<Value>({
           }
         >
           <Chip
-            role={role}
+            role="tab"
             label={option.label}
             selected={option.value === value}
             onPress={() => onChange(option.value)}

@@ -9,6 +9,7 @@ import { Button } from "../controls/Button";
 import { Stack } from "../layout/Stack";
 import { Text } from "../Text";
 import type { Confirmation } from "./useFeedback";
+import { useModalRegistration } from "./useModalRegistration";
 
 export interface ConfirmationDialogProps extends Confirmation {
   onAnswer: (isConfirmed: boolean) => void;
@@ -24,6 +25,7 @@ export function ConfirmationDialog({
   onAnswer
 }: ConfirmationDialogProps): ReactNode {
   const styles = useStyles();
+  useModalRegistration();
   return (
     <Portal>
       <Modal
@@ -33,7 +35,7 @@ export function ConfirmationDialog({
       >
         <ScrollView
           role="alertdialog"
-          aria-label={title}
+          accessibilityLabel={title}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >

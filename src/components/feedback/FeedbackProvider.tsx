@@ -4,6 +4,7 @@ import { Portal } from "react-native-paper";
 
 import { getUserMessage } from "@/state/endpoints";
 
+import { Stack } from "../layout/Stack";
 import { ConfirmationDialog, type ConfirmationDialogProps } from "./ConfirmationDialog";
 import { MessageBar } from "./MessageBar";
 import {
@@ -12,6 +13,7 @@ import {
   type Feedback,
   type PendingMutation
 } from "./useFeedback";
+import { ModalCountContext } from "./useModalRegistration";
 
 interface Message {
   key: number;
@@ -23,6 +25,8 @@ interface Message {
 export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
   const [message, setMessage] = useState<Message | null>(null);
   const [dialog, setDialog] = useState<ConfirmationDialogProps | null>(null);
+
+  const [modalCount, setModalCount] = useState(0);
 
   const feedback = useMemo((): Feedback => {
     const showMessage: Feedback["showMessage"] = (text, undo) =>
@@ -40,15 +44,20 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
         });
       });
 
-    const runMutation: Feedback["runMutation"] = (mutation, onSuccess) =>
-      mutation.unwrap().then(onSuccess, async (error: unknown) => {
-        await requestConfirmation({
-          title: "That didn't work",
-          message: getUserMessage(error) ?? WRITE_FAILED_MESSAGE,
-          confirmLabel: "OK",
-          cancelLabel: null
-        });
+    const showAlert: Feedback["showAlert"] = (title, text) =>
+      void requestConfirmation({
+        title,
+        message: text,
+        confirmLabel: "OK",
+        cancelLabel: null
       });
+
+    const runMutation: Feedback["runMutation"] = (mutation, onSuccess) =>
+      mutation
+        .unwrap()
+        .then(onSuccess, (error: unknown) =>
+          showAlert("That didn't work", getUserMessage(error) ?? WRITE_FAILED_MESSAGE)
+        );
 
     const confirmDeletion: Feedback["confirmDeletion"] = async ({
       name,
@@ -65,24 +74,28 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactNode {
       if (isConfirmed) await runMutation(deleteRecord(), () => onDeleted?.());
     };
 
-    return { showMessage, requestConfirmation, runMutation, confirmDeletion };
+    return { showMessage, showAlert, requestConfirmation, runMutation, confirmDeletion };
   }, []);
 
   const undo = message?.undo;
   return (
     <FeedbackContext value={feedback}>
-      <Portal.Host>
-        {children}
-        {message && (
-          <MessageBar
-            key={message.key}
-            message={message.text}
-            onUndo={undo && (() => feedback.runMutation(undo()))}
-            onDismiss={() => setMessage(null)}
-          />
-        )}
-        {dialog && <ConfirmationDialog {...dialog} />}
-      </Portal.Host>
+      <ModalCountContext value={setModalCount}>
+        <Portal.Host>
+          <Stack fill collapsable={false} aria-hidden={modalCount > 0}>
+            {children}
+          </Stack>
+          {message && (
+            <MessageBar
+              key={message.key}
+              message={message.text}
+              onUndo={undo && (() => feedback.runMutation(undo()))}
+              onDismiss={() => setMessage(null)}
+            />
+          )}
+          {dialog && <ConfirmationDialog {...dialog} />}
+        </Portal.Host>
+      </ModalCountContext>
     </FeedbackContext>
   );
 }

@@ -12,7 +12,7 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-export function Spinner(): ReactNode {
+function Spinner(): ReactNode {
   return (
     <ActivityIndicator
       aria-label="Loading"

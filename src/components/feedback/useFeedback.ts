@@ -27,6 +27,7 @@ export interface Deletion extends Pick<Confirmation, "message" | "alternative"> 
 
 export interface Feedback {
   showMessage(message: string, undo?: () => PendingMutation): void;
+  showAlert(title: string, message: string): void;
   requestConfirmation(confirmation: Confirmation): Promise<boolean>;
   /** Calls `onSuccess` with the result of `mutation`, or shows its error in a dialog. */
   runMutation<Result>(

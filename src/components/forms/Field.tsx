@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren, type ReactNode } from "react";
 import type { Control, FieldPath, FieldValues } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Row, Stack } from "../layout/Stack";
 import { Caption, Text } from "../Text";
@@ -40,18 +40,29 @@ export function Field({ label, hint, error, children }: Props): ReactNode {
   );
 }
 
-/** Lays out fields in equal columns that wrap on narrow screens. */
-export function FieldRow({ children }: PropsWithChildren): ReactNode {
+/** Lays out fields in equal columns that wrap on narrow screens. `compact` suits short numbers. */
+export function FieldRow({
+  compact,
+  children
+}: PropsWithChildren<{ compact?: boolean }>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <Row wrap alignTop gap={12}>
       {Children.map(
         children,
-        (child) => child && <View style={styles.column}>{child}</View>
+        (child) =>
+          child && (
+            <View
+              style={[styles.column, { flexBasis: (compact ? 132 : 140) * fontScale }]}
+            >
+              {child}
+            </View>
+          )
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 140 }
+  column: { flexGrow: 1, flexShrink: 1 }
 });

@@ -23,7 +23,7 @@ export const DISCARD_CONFIRMATION: Confirmation = {
 export interface SaveProps<Input extends FieldValues, Output, Result> {
   form: SchemaForm<Input, Output>;
   saveLabel?: string;
-  destructive?: boolean;
+
   isSaveDisabled?: boolean;
   /** Resolving to false cancels the save. */
   confirmSave?: (values: Output) => Promise<boolean>;
@@ -35,7 +35,6 @@ export interface SaveProps<Input extends FieldValues, Output, Result> {
 export function SaveButton<Input extends FieldValues, Output, Result>({
   form,
   saveLabel = "Save",
-  destructive,
   isSaveDisabled,
   confirmSave,
   onSave,
@@ -65,7 +64,7 @@ export function SaveButton<Input extends FieldValues, Output, Result>({
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
       <Button
         label={saveLabel}
-        destructive={destructive}
+
         disabled={isSaveDisabled}
         onPress={() => form.handleSubmit(saveValues)()}
       />

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
+import { isLongName } from "@/domain/text";
 import type { Tone } from "@/theme/palette";
 import { createStylesHook, usePalette } from "@/theme/styles";
 import { RADIUS } from "@/theme/tokens";
@@ -44,7 +45,7 @@ export function Card({
         <Row gap={12}>
           {leading}
           <Row fill wrap>
-            <View style={styles.heading}>
+            <View style={[styles.heading, isLongName(title) && styles.wideHeading]}>
               {overline ? (
                 <Text variant="overline" tone="accent">
                   {overline}
@@ -85,6 +86,7 @@ const useStyles = createStylesHook((palette) => ({
     backgroundColor: palette.card,
     boxShadow: `0 4px 10px ${palette.shade}`
   },
+  wideHeading: { flexBasis: 200 },
   highlighted: { backgroundColor: palette.wash },
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 }
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { isLongName } from "@/domain/text";
 import { createStylesHook } from "@/theme/styles";
 import { CONTENT_COLUMN, SCREEN_PADDING } from "@/theme/tokens";
 
@@ -32,6 +33,7 @@ export function Screen({
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const innerTitleVariant = isLongName(title) ? "cardTitle" : "title";
 
   return (
     <View
@@ -55,7 +57,7 @@ export function Screen({
             ) : null}
             <Text
               role="heading"
-              variant={isTabRoot ? "screenTitle" : "title"}
+              variant={isTabRoot ? "screenTitle" : innerTitleVariant}
               numberOfLines={2}
               maxFontSizeMultiplier={1.4}
             >

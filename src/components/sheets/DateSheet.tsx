@@ -1,23 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Calendar, enGB, registerTranslation } from "react-native-paper-dates";
 
-import {
-  addCalendarDays,
-  parseLocalDate,
-  toLocalDate,
-  type LocalDate
-} from "@/domain/calendar";
+import { addCalendarDays, type LocalDate } from "@/domain/calendar";
 import { useToday } from "@/state/hooks";
-import { SCREEN_PADDING } from "@/theme/tokens";
 
+import { Calendar } from "../controls/Calendar";
 import { Chip } from "../controls/Chip";
 import { Row } from "../layout/Stack";
 import { Sheet } from "./Sheet";
-
-export const PICKER_LOCALE = "en-GB";
-
-registerTranslation(PICKER_LOCALE, enGB);
 
 export interface DateLimits {
   allowsFuture?: boolean;
@@ -63,20 +52,11 @@ export function DateSheet({
         </Row>
       }
     >
-      <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={PICKER_LOCALE}
-          startWeekOnMonday
-          date={parseLocalDate(value ?? today)}
-          validRange={{ endDate: allowsFuture ? undefined : parseLocalDate(today) }}
-          onChange={({ date }) => date && selectDate(toLocalDate(date))}
-        />
-      </View>
+      <Calendar
+        value={value}
+        maxDate={allowsFuture ? undefined : today}
+        onSelect={selectDate}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  calendar: { height: 410, marginHorizontal: -SCREEN_PADDING }
-});

@@ -21,6 +21,7 @@ import { createStylesHook } from "@/theme/styles";
 import { CONTENT_COLUMN, SCREEN_PADDING } from "@/theme/tokens";
 
 import { IconButton } from "../controls/IconButton";
+import { useModalRegistration } from "../feedback/useModalRegistration";
 import { Row, Stack } from "../layout/Stack";
 import { Text } from "../Text";
 import { useBackButton } from "../useBackButton";
@@ -72,6 +73,7 @@ function SheetPanel({ title, footer, onClose, children }: SheetProps): ReactNode
   }, [offset]);
 
   useBackButton(onClose);
+  useModalRegistration();
 
   return (
     <KeyboardAvoidingView

@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from "react";
-import { TimePicker } from "react-native-paper-dates";
+import { enGB, registerTranslation, TimePicker } from "react-native-paper-dates";
 
 import type { TimeOfDay } from "@/domain/calendar";
 
 import { Button } from "../controls/Button";
-import { PICKER_LOCALE } from "./DateSheet";
 import { Sheet } from "./Sheet";
+
+const PICKER_LOCALE = "en-GB";
+
+registerTranslation(PICKER_LOCALE, enGB);
 
 interface Props {
   title: string;

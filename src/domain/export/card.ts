@@ -86,7 +86,7 @@ function listClimateFigures(
       label: "Humidity",
       value: `${Math.round(humidityPct)} %`
     },
-    vpdKpa !== null && { label: "VPD", value: `${vpdKpa.toFixed(2)} kPa` }
+    vpdKpa !== null && { label: "VPD", value: units.formatValue("vpd", vpdKpa) }
   ].filter((figure) => figure !== false);
 }
 
@@ -103,10 +103,10 @@ function describeFeeding(
 }
 
 /** Daylight hours would reveal the latitude, so only an indoor light schedule is included. */
-function describeSetup(
-  { project: { environment, lightHours }, equipment }: CardData,
-  units: Units
-): string {
+function describeSetup({ project, equipment, range }: CardData, units: Units): string {
+  const { environment, lightChanges } = project;
+  const lightHours =
+    lightChanges.find(({ date }) => date > range.to)?.fromHours ?? project.lightHours;
   return joinParts(
     ENVIRONMENTS[environment],
     environment === "indoor" && lightHours !== null && `${lightHours} h light`,
@@ -123,7 +123,10 @@ export function buildCard(
   units: Units
 ): UpdateCard {
   const { project, plants, range, summary } = data;
-  const leadPlant = getProjectProgress(project, plants, range.to).leadPlant ?? plants[0];
+  const leadPlant =
+    getProjectProgress(project, plants, range.to).leadPlant ??
+    plants.find(({ harvestDate }) => harvestDate !== null) ??
+    plants[0];
   const training = summary.techniques
     .map((technique) => TECHNIQUES[technique])
     .join(", ");

@@ -7,6 +7,7 @@ import { formatTime } from "../dateText";
 import { getEntryTitle } from "../entryText";
 import { describeMixItems } from "../lab/mix";
 import { ENTRY_MEASUREMENTS, ENTRY_TYPES, type EntrySummary } from "../logEntry";
+import { joinNames } from "../text";
 import type { Units } from "../units";
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
@@ -65,7 +66,7 @@ export function renderCsvEntries(entries: EntrySummary[], format: CsvFormat): st
       formatTime(entry.at),
       ENTRY_TYPES[entry.type],
       getEntryTitle(entry),
-      neutralizeFormula([...entry.plantNames].sort().join(", ")),
+      neutralizeFormula(joinNames(entry.plantNames)),
       ...listKeys(ENTRY_MEASUREMENTS).map((field) =>
         entry[field] === null
           ? ""

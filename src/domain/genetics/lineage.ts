@@ -2,7 +2,7 @@ import { indexById } from "../collections";
 import type { Strain } from "../strain";
 
 /** Includes the strain itself. */
-export const TREE_GENERATIONS = 4;
+const TREE_GENERATIONS = 4;
 
 export interface FamilyNode {
   strain: Strain;

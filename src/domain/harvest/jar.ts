@@ -12,7 +12,7 @@ export interface Jar extends JarProfile {
   dryWeightG: number;
   remainingG: number;
   sealedAt: Instant;
-  /** Null follows the ladder of `getBurpInterval`. */
+  /** Null follows the default intervals of `getBurpInterval`. */
   burpIntervalH: number | null;
   nextBurpAt: Instant;
   status: "curing" | "cured";

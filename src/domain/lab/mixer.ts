@@ -55,8 +55,9 @@ export function createMixerValues(
   lastMix: Mix | null,
   preset?: Partial<MixerValues>
 ): MixerValues {
-  const water =
-    waterProfiles.find(({ id }) => id === lastMix?.waterProfileId) ?? waterProfiles[0];
+  const water = lastMix
+    ? waterProfiles.find(({ id }) => id === lastMix.waterProfileId)
+    : waterProfiles[0];
   return {
     ...EMPTY_TOP_UP,
     recipeId: null,

@@ -1,4 +1,5 @@
-import { addCalendarDays, toLocalDate } from "../calendar";
+import { addCalendarDays, toLocalDate, type Instant, type LocalDate } from "../calendar";
+import { formatDaysAgo } from "../dateText";
 import type { Settings } from "../settings";
 import { toAllDayDueTime, type Reminder } from "./reminder";
 
@@ -24,4 +25,13 @@ export function listBackupReminders({
       isSilent: true
     }
   ];
+}
+
+export function describeLastBackup(
+  lastBackupAt: Instant | null,
+  today: LocalDate
+): string {
+  return lastBackupAt
+    ? `Last backup ${formatDaysAgo(lastBackupAt, today)}`
+    : "No backup yet";
 }

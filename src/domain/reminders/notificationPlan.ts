@@ -7,9 +7,11 @@ import { deferPastQuietHours, type QuietHours } from "./quietHours";
 import { REMINDER_TIME, type Reminder, type ReminderTarget } from "./reminder";
 
 /** iOS keeps at most 64 pending notifications. */
-export const MAX_NOTIFICATIONS = 60;
+const MAX_NOTIFICATIONS = 60;
 const MERGE_WINDOW_MS = 15 * millisecondsInMinute;
 const FOLLOW_UP_COUNT = 2;
+/** iOS rejects a trigger that has passed by the time it is scheduled. */
+const MIN_LEAD_MS = 5000;
 
 export interface PlannedNotification {
   at: Instant;
@@ -94,8 +96,9 @@ export function planNotifications(
   now: Instant,
   quietHours: QuietHours
 ): PlannedNotification[] {
+  const earliest = new Date(Date.parse(now) + MIN_LEAD_MS).toISOString();
   const clusters = mergeOccurrences(
-    reminders.flatMap((reminder) => listOccurrences(reminder, now, quietHours))
+    reminders.flatMap((reminder) => listOccurrences(reminder, earliest, quietHours))
   );
   return [
     ...clusters.filter(hasOneOff),

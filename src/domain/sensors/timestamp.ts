@@ -104,6 +104,17 @@ export function inferDateOrder(
   const unordered = timestamps.filter(
     ({ order, dateParts }) => order === null && dateParts[0] !== dateParts[1]
   );
+  // In "26-12-20, 26-12-21" the part read as the year is the one that changes daily.
+  const hasSeveralValues = (values: number[]): boolean => new Set(values).size > 1;
+  if (
+    hasSeveralValues(unordered.map(({ year }) => year)) &&
+    !hasSeveralValues(unordered.map(({ dateParts }) => dateParts[0]))
+  ) {
+    throw new UserFacingError(
+      "The dates do not show which part is the year. Export them with four-digit years."
+    );
+  }
+
   const isDayFirst = unordered.some(({ dateParts }) => dateParts[0] > 12);
   const isMonthFirst = unordered.some(({ dateParts }) => dateParts[1] > 12);
   if (isDayFirst && isMonthFirst)

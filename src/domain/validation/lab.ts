@@ -82,8 +82,6 @@ export const scheduleSchema = z.object({
     .min(1)
 });
 
-export type ScheduleValues = z.input<typeof scheduleSchema>;
-
 export const scheduleAssignmentSchema = z.object({
   scheduleId: optionalIdSchema,
   scheduleStart: dateSchema

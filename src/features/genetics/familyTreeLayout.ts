@@ -1,20 +1,16 @@
 import type { Size } from "@/components/useLayoutSize";
 import { sumBy } from "@/domain/collections";
 import type { FamilyNode } from "@/domain/genetics/lineage";
+import type { Point } from "@/domain/insights/series";
 
 export const NODE_HEIGHT = 46;
 export const NODE_PADDING = 9;
 const ROW_GAP = 8;
 const COLUMN_GAP = 18;
-const MIN_NAME_LENGTH = 8;
-const MAX_NAME_LENGTH = 22;
+const MIN_LABEL_LENGTH = 8;
+const MAX_LABEL_LENGTH = 22;
 /** SVG text cannot be measured before layout; this is Inter's mean advance at 12 points. */
 const CHARACTER_WIDTH = 7.2;
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 export interface PositionedNode extends Point {
   node: FamilyNode;
@@ -26,15 +22,15 @@ export interface PositionedNode extends Point {
 
 function truncateName(name: string): string {
   const characters = [...name];
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters.slice(0, MAX_NAME_LENGTH - 1).join("")}…`
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join("")}…`
     : name;
 }
 
 function listColumnWidths(column: FamilyNode[]): number[] {
   if (column.length === 0) return [];
   const nameLength = Math.max(
-    MIN_NAME_LENGTH,
+    MIN_LABEL_LENGTH,
     ...column.map(({ strain }) => truncateName(strain.name).length)
   );
   return [

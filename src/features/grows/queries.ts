@@ -1,7 +1,9 @@
 import { groupBy } from "@/domain/collections";
+import { mergeEdit, type Edit } from "@/domain/edits";
 import type { Equipment } from "@/domain/equipment";
 import { ACTIVE_STAGES, type PlantSummary } from "@/domain/plant";
 import type { Project, ProjectSummary } from "@/domain/project";
+import { deleteProject } from "@/services/projects";
 import { ALL_TAGS, api } from "@/state/api";
 import { defineRead, defineWrite } from "@/state/endpoints";
 
@@ -9,7 +11,18 @@ export interface ProjectOverview extends ProjectSummary {
   activePlants: PlantSummary[];
 }
 
-export const projectsApi = api.injectEndpoints({
+export const {
+  useListProjectsQuery,
+  useListProjectOverviewsQuery,
+  useGetProjectQuery,
+  useLazyCountProjectContentsQuery,
+  useSaveProjectMutation,
+  useSetProjectArchivedMutation,
+  useDeleteProjectMutation,
+  useListEquipmentQuery,
+  useSaveEquipmentMutation,
+  useDeleteEquipmentMutation
+} = api.injectEndpoints({
   endpoints: (build) => ({
     listProjects: build.query(defineRead(["Project"], ({ projects }) => projects.list())),
     listProjectOverviews: build.query(
@@ -40,7 +53,9 @@ export const projectsApi = api.injectEndpoints({
       defineRead([], ({ projects }, id: string) => projects.countContents(id))
     ),
     saveProject: build.mutation(
-      defineWrite(["Project"], ({ projects }, project: Project) => projects.save(project))
+      defineWrite(["Project"], async ({ projects }, edit: Edit<Project>) =>
+        projects.save(mergeEdit(await projects.find(edit.edited.id), edit))
+      )
     ),
     setProjectArchived: build.mutation(
       defineWrite(
@@ -49,14 +64,7 @@ export const projectsApi = api.injectEndpoints({
           projects.update(id, { archived })
       )
     ),
-    deleteProject: build.mutation(
-      defineWrite(ALL_TAGS, async ({ projects, plants }, projectId: string) => {
-        // Deleted one by one: a moved plant also owns entries in its earlier projects.
-        for (const plant of await plants.list({ projectId }))
-          await plants.delete(plant.id);
-        await projects.delete(projectId);
-      })
-    ),
+    deleteProject: build.mutation(defineWrite(ALL_TAGS, deleteProject)),
     listEquipment: build.query(
       defineRead(["Equipment"], ({ equipment }, projectId: string) =>
         equipment.listByProject(projectId)
@@ -70,16 +78,3 @@ export const projectsApi = api.injectEndpoints({
     )
   })
 });
-
-export const {
-  useListProjectsQuery,
-  useListProjectOverviewsQuery,
-  useGetProjectQuery,
-  useLazyCountProjectContentsQuery,
-  useSaveProjectMutation,
-  useSetProjectArchivedMutation,
-  useDeleteProjectMutation,
-  useListEquipmentQuery,
-  useSaveEquipmentMutation,
-  useDeleteEquipmentMutation
-} = projectsApi;

@@ -1,14 +1,14 @@
 import type { SensorData } from "@/domain/sensors/sensorData";
 import { loadChartData } from "@/services/insights/chartData";
 import { loadPlantRun } from "@/services/insights/plantRun";
-import { loadProblemLeadUp } from "@/services/insights/problemLeadUp";
+import { loadPrecedingPeriods } from "@/services/insights/precedingPeriods";
 import { api } from "@/state/api";
 import { defineRead, defineWrite } from "@/state/endpoints";
 
 export const {
   useGetChartDataQuery,
   useGetPlantRunQuery,
-  useGetProblemLeadUpQuery,
+  useGetPrecedingPeriodsQuery,
   useSearchDiaryQuery,
   useListSensorImportsQuery,
   useAddSensorImportMutation,
@@ -21,7 +21,9 @@ export const {
     getPlantRun: build.query(
       defineRead(["Plant", "Entry", "Photo", "Jar", "Sensor"], loadPlantRun)
     ),
-    getProblemLeadUp: build.query(defineRead(["Entry", "Sensor"], loadProblemLeadUp)),
+    getPrecedingPeriods: build.query(
+      defineRead(["Entry", "Plant", "Sensor"], loadPrecedingPeriods)
+    ),
     searchDiary: build.query(
       defineRead(
         ["Project", "Plant", "Strain", "Jar", "Problem", "Entry"],

@@ -18,7 +18,7 @@ export interface Lab extends LabCatalog {
   lastMix: Mix | null;
 }
 
-export interface ScheduleFollower {
+export interface ScheduleOwner {
   kind: "projects" | "plants";
   id: string;
 }
@@ -131,10 +131,8 @@ export const {
     assignSchedule: build.mutation(
       defineWrite(
         ["Project", "Plant"],
-        (
-          repositories,
-          { kind, id, ...assignment }: ScheduleFollower & ScheduleAssignment
-        ) => repositories[kind].update(id, assignment)
+        (repositories, { kind, id, ...assignment }: ScheduleOwner & ScheduleAssignment) =>
+          repositories[kind].update(id, assignment)
       )
     ),
 

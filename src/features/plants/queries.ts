@@ -1,4 +1,5 @@
 import { toLocalDate } from "@/domain/calendar";
+import { mergeEdit, type Edit } from "@/domain/edits";
 import type { Plant, StageChange } from "@/domain/plant";
 import { changeStage, replaceStageHistory } from "@/domain/stageHistory";
 import { ALL_TAGS, api, type Tag } from "@/state/api";
@@ -35,10 +36,17 @@ export const {
     savePlants: build.mutation(
       defineWrite(
         ["Plant"],
-        ({ plants }, { plant, count }: { plant: Plant; count: number }, { random }) =>
-          count === 1
+        async (
+          { plants },
+          { count, ...edit }: Edit<Plant> & { count: number },
+          { random }
+        ) => {
+          const merged = mergeEdit(await plants.find(edit.edited.id), edit);
+          const plant = replaceStageHistory(merged, merged.stageChanges);
+          await (count === 1
             ? plants.save(plant)
-            : plants.saveNumberedCopies(plant, count, random.createId)
+            : plants.saveNumberedCopies(plant, count, random.createId));
+        }
       )
     ),
     changeStages: build.mutation(
@@ -67,8 +75,8 @@ export const {
         ["Plant"],
         (
           { plants },
-          { id, projectId, movedDate }: Pick<Plant, "id" | "projectId" | "movedDate">
-        ) => plants.update(id, { projectId, movedDate })
+          { id, projectId, moves }: Pick<Plant, "id" | "projectId" | "moves">
+        ) => plants.update(id, { projectId, moves })
       )
     ),
     deletePlant: build.mutation(

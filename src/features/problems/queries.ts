@@ -1,3 +1,4 @@
+import { mergeEdit, type Edit } from "@/domain/edits";
 import type { Problem } from "@/domain/problem";
 import { saveProblem } from "@/services/journal";
 import { api } from "@/state/api";
@@ -23,7 +24,14 @@ export const {
         problems.findSummary(id)
       )
     ),
-    saveProblem: build.mutation(defineAction(["Problem"], saveProblem)),
+    saveProblem: build.mutation(
+      defineAction(["Problem"], async (services, edit: Edit<Problem>) => {
+        const current = await services.storage.read(({ problems }) =>
+          problems.findSummary(edit.edited.id)
+        );
+        await saveProblem(services, mergeEdit(current, edit));
+      })
+    ),
     setProblemResolved: build.mutation(
       defineWrite(
         ["Problem"],

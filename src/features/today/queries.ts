@@ -10,6 +10,7 @@ export const { useListRemindersQuery } = api.injectEndpoints({
         [
           "Task",
           "Soil",
+          "Stash",
           "Settings",
           "Jar",
           "Pollination",

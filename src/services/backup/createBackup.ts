@@ -14,7 +14,7 @@ import { getPhotoPath } from "../vault/paths";
 import { DATABASE_ENTRY, MANIFEST_ENTRY, type Manifest } from "./archive";
 import { DecryptingReader } from "./decryptingReader";
 import { EncryptingWriter } from "./encryptingWriter";
-import { assertFreeSpace } from "./errors";
+import { assertFreeSpace } from "./freeSpace";
 import { createHeader, deriveBackupKey, FRAME_LENGTH } from "./header";
 import { ZipWriter } from "./zipWriter";
 

@@ -19,7 +19,8 @@ import {
   type Manifest
 } from "./archive";
 import { DecryptingReader } from "./decryptingReader";
-import { assertFreeSpace, DamagedBackupError, NewerBackupError } from "./errors";
+import { DamagedBackupError, NewerBackupError } from "./errors";
+import { assertFreeSpace } from "./freeSpace";
 import { listZipEntries, readZipEntry, type ZipEntry } from "./zipReader";
 
 /** An authenticated backup whose database has been checked and migrated in memory. */

@@ -21,7 +21,7 @@ async function prepareSnapshot(
   });
   if (!storage.isOpen()) return;
 
-  // The purge after the commit spares the ids that the restored diary references.
+  // The purge after the commit skips the ids that the restored diary references.
   const oldPhotoIds = await storage.read(async (live) => [
     ...(await live.photos.listFiles()).map(({ id }) => id),
     ...(await live.photos.listPendingDeletions()).map(({ photoId }) => photoId)

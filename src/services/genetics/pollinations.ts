@@ -69,8 +69,9 @@ export async function collectSeeds(
     fatherId
   };
   await strains.save(strain);
+  // The lot shares the pollination's id, so collecting again corrects it instead of adding one.
   await stash.save({
-    id: random.createId(),
+    id: pollination.id,
     kind: "seed",
     strainId: strain.id,
     quantity: seedCount,

@@ -6,7 +6,6 @@ import type { PhotoFilter } from "@/storage/repositories/photos";
 
 import type { Services } from "..";
 import { saveEntry } from "../journal";
-import { STAGING_DIRECTORY } from "./paths";
 import type { Vault } from "./vault";
 
 export interface StagingResult {
@@ -55,14 +54,11 @@ export function saveVaultPhotos(
   });
 }
 
-/** Deletes the temporary files of earlier launches, after saving a photo that the picker still holds. */
-export async function sweepTemporaryFiles(services: Services): Promise<void> {
-  const { cache, files, imagePicker } = services.device;
-  await files.deleteDirectory(STAGING_DIRECTORY);
+/** Saves the photos that were picked while Android had destroyed the activity. */
+export async function savePendingPhotos(services: Services): Promise<void> {
   const { photoIds } = await stagePhotos(
     services.vault,
-    await imagePicker.takePendingImages()
+    await services.device.imagePicker.takePendingImages()
   );
-  await cache.clear();
   if (photoIds.length > 0) await saveVaultPhotos(services, photoIds);
 }

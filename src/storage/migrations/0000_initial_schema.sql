@@ -47,7 +47,7 @@ CREATE TABLE `tasks` (
 	`title` text NOT NULL,
 	`due_date` text NOT NULL,
 	`repeat_days` integer,
-	`snoozed_until` text,
+	`snooze` text,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`plant_id`) REFERENCES `plants`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -76,7 +76,7 @@ CREATE TABLE `plants` (
 	`is_keeper` integer NOT NULL,
 	`score` real,
 	`wet_weight_g` real,
-	`moved_date` text,
+	`moves` text NOT NULL,
 	`schedule_id` text,
 	`schedule_start` text,
 	`stage_changes` text NOT NULL,

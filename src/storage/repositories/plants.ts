@@ -6,11 +6,10 @@ import {
   getTableColumns,
   inArray,
   isNull,
-  ne,
-  notExists,
-  sql
+  sql,
+  type SQL
 } from "drizzle-orm";
-import { alias } from "drizzle-orm/sqlite-core";
+import { alias, type AnySQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Instant } from "@/domain/calendar";
 import {
@@ -46,6 +45,15 @@ const yieldG = sql<number | null>`(
   select sum(${jars.dryWeightG} / (select count(*) from ${jarPlants} share where share.jar_id = ${jars.id}))
   from ${jarPlants} join ${jars} on ${jars.id} = ${jarPlants.jarId}
   where ${jarPlants.plantId} = ${plants.id})`;
+
+/** The values of a link table's `ownerColumn` that are linked to `plantId` and to no other plant. */
+function selectExclusiveOwners(ownerColumn: AnySQLiteColumn, plantId: string): SQL {
+  const { table } = ownerColumn;
+  return sql`(
+    select ${ownerColumn} from ${table}
+    where ${ownerColumn} in (select ${ownerColumn} from ${table} where plant_id = ${plantId})
+    group by 1 having count(*) = 1)`;
+}
 
 export class PlantRepository extends RecordRepository<Plant> {
   protected readonly table = plants;
@@ -125,22 +133,8 @@ export class PlantRepository extends RecordRepository<Plant> {
     for (const name of names) await this.save({ ...template, id: createId(), name });
   }
 
-  /** Also deletes the entries that reference no other plant. Records that outlive it keep its name. */
-  override async delete(id: string): Promise<void> {
-    const otherLinks = alias(entryPlants, "other_links");
-    const otherPlants = this.orm
-      .select({ id: otherLinks.plantId })
-      .from(otherLinks)
-      .where(
-        and(eq(otherLinks.entryId, entryPlants.entryId), ne(otherLinks.plantId, id))
-      );
-    const exclusiveEntries = this.orm
-      .select({ id: entryPlants.entryId })
-      .from(entryPlants)
-      .where(and(eq(entryPlants.plantId, id), notExists(otherPlants)));
-    await this.orm.delete(entries).where(inArray(entries.id, exclusiveEntries));
-
-    const { name, strainId } = await this.get(id);
+  /** Copies the name of `plant` to the jars and pollinations that outlive it. */
+  async preserveName({ id, name, strainId }: Plant): Promise<void> {
     await this.orm
       .update(pollinations)
       .set({ motherName: name, motherStrainId: strainId })
@@ -149,6 +143,17 @@ export class PlantRepository extends RecordRepository<Plant> {
       .update(jarPlants)
       .set({ plantName: name })
       .where(eq(jarPlants.plantId, id));
+  }
+
+  /** Also deletes the entries and problems that reference no other plant. */
+  override async delete(id: string): Promise<void> {
+    await this.preserveName(await this.get(id));
+    await this.orm
+      .delete(entries)
+      .where(inArray(entries.id, selectExclusiveOwners(entryPlants.entryId, id)));
+    await this.orm
+      .delete(problems)
+      .where(inArray(problems.id, selectExclusiveOwners(problemPlants.problemId, id)));
     await super.delete(id);
   }
 }

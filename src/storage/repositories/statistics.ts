@@ -6,6 +6,7 @@ import {
   inArray,
   isNotNull,
   ne,
+  or,
   sql,
   type SQL,
   type SQLWrapper
@@ -20,6 +21,7 @@ import {
 } from "@/domain/insights/series";
 import type { TimedBand } from "@/domain/insights/vpdBands";
 import type { PeriodSummary } from "@/domain/periodSummary";
+import { listResidences } from "@/domain/plantResidence";
 
 import { plants } from "../schema/grows";
 import { entries, entryPlants } from "../schema/journal";
@@ -73,7 +75,7 @@ export class StatisticsRepository extends Repository {
   async summarize(scope: EntryScope): Promise<PeriodSummary> {
     const [climate] = await this.orm
       .select({ ...climateMeans, climateCount: count() })
-      .from(this.selectClimate(scope));
+      .from(await this.selectClimate(scope));
     const [care] = await this.orm
       .select({
         ph: selectMean(entries.ph),
@@ -99,7 +101,7 @@ export class StatisticsRepository extends Repository {
     const bucket = sql`cast((unixepoch(at) - ${Date.parse(scope.range.start) / 1000}) / ${bucketHours * 3600} as integer)`;
     const climateRows = await this.orm
       .select({ x: meanTimeMs, ...climateMeans })
-      .from(this.selectClimate(scope))
+      .from(await this.selectClimate(scope))
       .groupBy(bucket)
       .orderBy(meanTimeMs);
     const careRows = await this.orm
@@ -131,7 +133,7 @@ export class StatisticsRepository extends Repository {
     );
     const [row] = await this.orm
       .select({ share: selectMean(sql`case ${sql.join(cases, sql` `)} end`) })
-      .from(this.selectClimate(scope));
+      .from(await this.selectClimate(scope));
     return row?.share ?? null;
   }
 
@@ -166,14 +168,14 @@ export class StatisticsRepository extends Repository {
    * A subquery of climate entries and sensor hours. Where imports overlap, SQLite takes the
    * other columns from the row that `max` selects: the one with most readings, then the newest.
    */
-  private selectClimate(scope: EntryScope): SQL {
+  private async selectClimate(scope: EntryScope): Promise<SQL> {
     return sql`(
       select at, 1 as weight, temp_c, humidity_pct, vpd_kpa from ${entries}
       where ${and(this.matchEntries(scope), eq(entries.type, "climate"))}
       union all
       select at, count, temp_c, humidity_pct, vpd_kpa from (
         select at, count, temp_c, humidity_pct, vpd_kpa, max(count * 1e9 + rowid)
-        from ${sensorHours} where ${this.matchSensorHours(scope)} group by at
+        from ${sensorHours} where ${await this.matchSensorHours(scope)} group by at
       )) climate`;
   }
 
@@ -197,25 +199,29 @@ export class StatisticsRepository extends Repository {
     );
   }
 
-  private matchSensorHours({
+  /** A plant shares the readings of each project for as long as it grew there. */
+  private async matchSensorHours({
     projectId,
     plantId,
     entryId,
     range
-  }: EntryScope): SQL | undefined {
+  }: EntryScope): Promise<SQL | undefined> {
     if (entryId) return sql`false`;
-    const importIds = this.orm
-      .select({ id: sensorImports.id })
-      .from(sensorImports)
-      .where(eq(sensorImports.projectId, projectId));
-    // A plant shares its project's readings from its arrival there until its harvest.
-    const isDuringPlantStay = sql`exists (
-      select 1 from ${plants} where ${plants.id} = ${plantId} and date(${sensorHours.at})
-      between coalesce(${plants.movedDate}, ${plants.stageChanges} ->> '$[0].date') and coalesce(${plants.harvestDate}, '9999'))`;
-    return and(
-      inArray(sensorHours.importId, importIds),
-      matchTimeRange(sensorHours.at, range),
-      isDuringPlantStay.if(plantId)
+    const [plant] = plantId
+      ? await this.orm.select().from(plants).where(eq(plants.id, plantId))
+      : [];
+    const conditions = (plant ? listResidences(plant) : [{ projectId, range }]).map(
+      (residence) => {
+        const importIds = this.orm
+          .select({ id: sensorImports.id })
+          .from(sensorImports)
+          .where(eq(sensorImports.projectId, residence.projectId));
+        return and(
+          inArray(sensorHours.importId, importIds),
+          matchTimeRange(sensorHours.at, residence.range)
+        );
+      }
     );
+    return and(or(...conditions), matchTimeRange(sensorHours.at, range));
   }
 }

@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
+import type { DateRange } from "@/domain/calendar";
 import type { ReminderTarget } from "@/domain/reminders/reminder";
 import type { Task } from "@/domain/task";
 
@@ -13,7 +14,7 @@ export const tasks = sqliteTable("tasks", {
   title: text().notNull(),
   dueDate: text().notNull(),
   repeatDays: integer(),
-  snoozedUntil: text()
+  snooze: text({ mode: "json" }).$type<DateRange>()
 });
 
 export const soilBatches = sqliteTable("soil_batches", {

@@ -8,7 +8,7 @@ import {
 } from "drizzle-orm/sqlite-core";
 
 import type { EquipmentKind } from "@/domain/equipment";
-import type { Plant, Stage, StageChange } from "@/domain/plant";
+import type { Plant, PlantMove, Stage, StageChange } from "@/domain/plant";
 import type { LightChange, Project } from "@/domain/project";
 
 import { schedules } from "./lab";
@@ -66,7 +66,7 @@ export const plants = sqliteTable(
     isKeeper: integer({ mode: "boolean" }).notNull(),
     score: real(),
     wetWeightG: real(),
-    movedDate: text(),
+    moves: text({ mode: "json" }).$type<PlantMove[]>().notNull(),
     ...scheduleColumns,
     stageChanges: text({ mode: "json" }).$type<StageChange[]>().notNull(),
     stage: text().$type<Stage>().notNull(),

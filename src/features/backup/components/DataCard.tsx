@@ -3,22 +3,12 @@ import type { ReactNode } from "react";
 import { Button } from "@/components/controls/Button";
 import { Card } from "@/components/layout/Card";
 import { useDisclosure } from "@/components/useDisclosure";
-import type { Instant, LocalDate } from "@/domain/calendar";
-import { formatDaysAgo } from "@/domain/dateText";
+import { describeLastBackup } from "@/domain/reminders/backupReminder";
 import { useStackNavigation } from "@/routes";
 import { useSetting, useToday } from "@/state/hooks";
 
 import { DeleteAllSheet } from "./DeleteAllSheet";
 import { RestoreButton } from "./RestoreButton";
-
-export function describeLastBackup(
-  lastBackupAt: Instant | null,
-  today: LocalDate
-): string {
-  return lastBackupAt
-    ? `Last backup ${formatDaysAgo(lastBackupAt, today)}`
-    : "No backup yet";
-}
 
 export function DataCard(): ReactNode {
   const navigation = useStackNavigation();

@@ -7,14 +7,14 @@ import { TextField } from "@/components/forms/TextField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { Sheet } from "@/components/sheets/Sheet";
 import { DELETE_CONFIRMATION_WORD, deleteAllSchema } from "@/domain/validation/backup";
-import { deleteAllData } from "@/services/reset";
+import { deleteAllData } from "@/services/deleteAllData";
 import { useAppDispatch, useServices } from "@/state/hooks";
 import { reloadDiary } from "@/state/thunks";
 
 export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactNode {
   const services = useServices();
   const dispatch = useAppDispatch();
-  const { requestConfirmation } = useFeedback();
+  const { showAlert } = useFeedback();
   const { control, handleSubmit, formState } = useSchemaForm(deleteAllSchema, {
     confirmation: ""
   });
@@ -23,12 +23,10 @@ export function DeleteAllSheet({ onClose }: { onClose: () => void }): ReactNode 
     try {
       await deleteAllData(services);
     } catch {
-      void requestConfirmation({
-        title: "Not everything was deleted",
-        message: "Try again, or uninstall Cloche to remove what is left.",
-        confirmLabel: "OK",
-        cancelLabel: null
-      });
+      showAlert(
+        "Not everything was deleted",
+        "Try again, or uninstall Cloche to remove what is left."
+      );
     }
     await dispatch(reloadDiary());
   }

@@ -13,6 +13,7 @@ import { restorePasswordSchema } from "@/domain/validation/backup";
 import { closeBackup, openBackup, type OpenedBackup } from "@/services/backup/openBackup";
 import { restoreBackup } from "@/services/backup/restoreBackup";
 import { ALL_TAGS, api } from "@/state/api";
+import { openDiary } from "@/state/diarySlice";
 import { useAppDispatch, useServices } from "@/state/hooks";
 import { reloadDiary } from "@/state/thunks";
 
@@ -50,7 +51,8 @@ export function RestoreSheet({
       try {
         await restoreBackup(services, openedBackup, tracker);
       } catch (error) {
-        // The failure may have come after the commit.
+        // The failure may have come after the database was closed, or after the commit.
+        if (!services.storage.isOpen()) await dispatch(openDiary());
         dispatch(api.util.invalidateTags([...ALL_TAGS]));
         throw error;
       }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 
 import { Button } from "@/components/controls/Button";
 import { LongTaskControls } from "@/components/feedback/LongTaskControls";
@@ -32,6 +32,16 @@ export function SaveBackupSheet({
   const { requestConfirmation } = useFeedback();
   const [updateSettings] = useUpdateSettingsMutation();
 
+  const wasSharedRef = useRef(false);
+
+  // A shared file stays until the next launch, because the receiver may still be reading it.
+  useEffect(
+    () => () => {
+      if (!wasSharedRef.current) void device.cache.deleteFile(backup.file.uri);
+    },
+    [backup, device]
+  );
+
   async function recordBackup(): Promise<void> {
     await updateSettings({
       lastBackupAt: backup.manifest.createdAt,
@@ -46,11 +56,10 @@ export function SaveBackupSheet({
     if (copyUri === null) return;
     await verifyBackup(device, copyUri, password, tracker);
     await recordBackup();
-    await device.cache.deleteFile(backup.file.uri);
   }
 
-  /** The cache file stays until the next launch, because the receiver may still be reading it. */
   async function shareBackup(): Promise<void> {
+    wasSharedRef.current = true;
     await device.documents.share(backup.file);
     const hasArrived = await requestConfirmation({
       title: "Did the copy arrive?",

@@ -5,7 +5,7 @@ import { FullScreenMessage } from "@/components/feedback/FullScreenMessage";
 import { LongTaskControls } from "@/components/feedback/LongTaskControls";
 import { useFeedback } from "@/components/feedback/useFeedback";
 import { useLongTask } from "@/components/feedback/useLongTask";
-import { startNewDiary } from "@/services/reset";
+import { startNewDiary } from "@/services/startNewDiary";
 import type { DiaryFailure } from "@/services/startup";
 import { openDiary } from "@/state/diarySlice";
 import { useAppDispatch, useServices } from "@/state/hooks";

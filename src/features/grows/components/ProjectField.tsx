@@ -22,7 +22,9 @@ export function ProjectField<Values extends FieldValues>(
 
   function addProject(name: string): Promise<void> {
     const project = { ...createProject(random.createId(), today), name };
-    return runMutation(saveProject(project), () => field.onChange(project.id));
+    return runMutation(saveProject({ edited: project }), () =>
+      field.onChange(project.id)
+    );
   }
 
   return (

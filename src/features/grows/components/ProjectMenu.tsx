@@ -109,7 +109,7 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
       {scheduleSheet.isOpen && (
         <ScheduleAssignmentSheet
           kind="projects"
-          follower={project}
+          owner={project}
           onClose={scheduleSheet.close}
         />
       )}

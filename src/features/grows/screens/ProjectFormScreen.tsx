@@ -42,11 +42,14 @@ export function ProjectFormScreen({
       form={form}
       onSave={({ lightChangeDate, ...values }) =>
         saveProject({
-          ...project,
-          ...values,
-          lightChanges: isNew
-            ? []
-            : recordLightChange(project, values.lightHours, lightChangeDate)
+          original: route.params.project,
+          edited: {
+            ...project,
+            ...values,
+            lightChanges: isNew
+              ? []
+              : recordLightChange(project, values.lightHours, lightChangeDate)
+          }
         })
       }
       onSaved={

@@ -16,12 +16,12 @@ interface Props {
 
 export function BurpButton({ jarIds, ...buttonProps }: Props): ReactNode {
   const { runMutation, showMessage } = useFeedback();
-  const [burpJars, { isLoading }] = useBurpJarsMutation();
+  const [burpJars] = useBurpJarsMutation();
   const [deleteBurps] = useDeleteBurpsMutation();
   return (
     <Button
       {...buttonProps}
-      disabled={isLoading}
+      ignoresDoubleTap
       onPress={() =>
         runMutation(burpJars(jarIds), (burps) =>
           showMessage(`${formatCount(burps.length, "jar")} burped`, () =>

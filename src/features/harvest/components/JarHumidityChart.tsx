@@ -1,14 +1,11 @@
 import type { ReactNode } from "react";
 
 import { LineChart } from "@/components/charts/LineChart";
-import { toLocalDate } from "@/domain/calendar";
-import { formatDate } from "@/domain/dateText";
+import { formatAxisDate } from "@/domain/dateText";
 import { JAR_HUMIDITY_BAND, type BurpEvent } from "@/domain/harvest/jar";
-import { useToday } from "@/state/hooks";
 
 /** Renders nothing with fewer than two readings. */
 export function JarHumidityChart({ burps }: { burps: BurpEvent[] }): ReactNode {
-  const today = useToday();
   const points = burps
     .flatMap(({ at, humidityPct }) =>
       humidityPct === null ? [] : { x: Date.parse(at), y: humidityPct }
@@ -25,7 +22,7 @@ export function JarHumidityChart({ burps }: { burps: BurpEvent[] }): ReactNode {
       series={[{ name: "Humidity", points }]}
       xDomain={[fromX, toX]}
       bands={[{ ...JAR_HUMIDITY_BAND, fromX, toX }]}
-      formatTick={(x) => formatDate(toLocalDate(x), today)}
+      formatTick={(x) => formatAxisDate(x, [fromX, toX])}
     />
   );
 }

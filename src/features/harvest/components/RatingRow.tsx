@@ -27,7 +27,7 @@ export function RatingRow({ axis, ratings, onChange }: Props): ReactNode {
         {capitalizeText(axis)} {rating ?? MISSING_VALUE}
       </Text>
       <Slider
-        aria-label={capitalizeText(axis)}
+        accessibilityLabel={capitalizeText(axis)}
         aria-valuenow={rating ?? 0}
         tapToSeek
         step={1}

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -18,6 +19,7 @@ export function ScanScreen({ navigation }: RouteProps<"Scan">): ReactNode {
   const styles = useStyles();
   const { scanner, lifecycle } = useDevice();
   const { isLocked } = useLockState();
+  const isFocused = useIsFocused();
   const [findJar] = useLazyGetJarQuery();
   const [isPermitted, setIsPermitted] = useState<boolean | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -52,7 +54,7 @@ export function ScanScreen({ navigation }: RouteProps<"Scan">): ReactNode {
             }}
           />
         )}
-        {isPermitted && !isLocked && (
+        {isPermitted && !isLocked && isFocused && (
           <>
             <View style={styles.viewfinder}>
               <scanner.Viewfinder onScan={openJar} />

@@ -8,7 +8,7 @@ import { QueryView } from "@/components/feedback/QueryView";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Caption } from "@/components/Text";
 import { parseLocalDate, toLocalDate, toTimeRange } from "@/domain/calendar";
-import { formatDate, formatDateTime } from "@/domain/dateText";
+import { formatAxisDate, formatDate, formatDateTime } from "@/domain/dateText";
 import { CHART_DEFINITIONS } from "@/domain/insights/chartDefinitions";
 import { capitalizeText } from "@/domain/text";
 import type { ChartData } from "@/services/insights/chartData";
@@ -119,7 +119,7 @@ const Charts = memo(function Charts({
           ]}
           xDomain={xDomain}
           markers={markers}
-          formatTick={(x) => formatDate(toLocalDate(x), today)}
+          formatTick={(x) => formatAxisDate(x, xDomain)}
           formatPosition={(x) =>
             capitalizeText(formatDateTime(new Date(x).toISOString(), today))
           }

@@ -31,7 +31,7 @@ export function VpdCalculatorScreen(): ReactNode {
   return (
     <Screen overline="Calculator" title="VPD and dew point">
       <ScrollBody>
-        <FieldRow>
+        <FieldRow compact>
           <NumberField
             control={control}
             name="tempC"

@@ -26,7 +26,7 @@ import type { Plant, Stage } from "@/domain/plant";
 import type { Project } from "@/domain/project";
 import { getProjectProgress } from "@/domain/projectProgress";
 import { joinParts } from "@/domain/text";
-import { useToday } from "@/state/hooks";
+import { useToday, useUnits } from "@/state/hooks";
 
 import { MeasurementField } from "./MeasurementField";
 import { WaterFields } from "./WaterFields";
@@ -83,7 +83,7 @@ export function EntryFields({
   return (
     <>
       {type === "climate" && (
-        <FieldRow>
+        <FieldRow compact>
           <MeasurementField control={control} name="tempC" />
           <MeasurementField control={control} name="humidityPct" />
         </FieldRow>
@@ -119,7 +119,7 @@ export function EntryFields({
             optional
           />
         )}
-        <FieldRow>
+        <FieldRow compact>
           {extraMeasurements.map((name) => (
             <MeasurementField key={name} control={control} name={name} />
           ))}
@@ -138,6 +138,7 @@ function LiveVpd({
   stage: Stage | null;
 }): ReactNode {
   const [tempC, humidityPct] = useWatch({ control, name: ["tempC", "humidityPct"] });
+  const units = useUnits();
   const vpd = calculateVpd({ tempC, humidityPct });
   if (vpd === null) return null;
 
@@ -145,7 +146,7 @@ function LiveVpd({
   const position = band && getBandPosition(vpd, band);
   return (
     <Badge
-      label={joinParts(`VPD ${vpd.toFixed(2)} kPa`, position)}
+      label={joinParts(`VPD ${units.formatValue("vpd", vpd)}`, position)}
       tone={!position || position === "in range" ? "good" : "caution"}
     />
   );

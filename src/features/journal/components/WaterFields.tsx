@@ -18,11 +18,11 @@ interface Props {
 export function WaterFields({ control, plantCount }: Props): ReactNode {
   return (
     <>
-      <FieldRow>
+      <FieldRow compact>
         <MeasurementField control={control} name="ph" />
         <MeasurementField control={control} name="ecMs" />
       </FieldRow>
-      <FieldRow>
+      <FieldRow compact>
         <MeasurementField control={control} name="waterMl" />
         {plantCount > 1 && (
           <ChoiceField

@@ -14,7 +14,7 @@ import { formatDateTime } from "@/domain/dateText";
 import { getEntryTitle, listEntryValues } from "@/domain/entryText";
 import { describeMixItems, getMixTitle } from "@/domain/lab/mix";
 import type { EntrySummary } from "@/domain/logEntry";
-import { joinParts } from "@/domain/text";
+import { joinNames, joinParts } from "@/domain/text";
 import { PhotosCard } from "@/features/vault/components/PhotosCard";
 import { useStackNavigation, type RouteProps } from "@/routes";
 import { useToday, useUnits } from "@/state/hooks";
@@ -100,7 +100,7 @@ function EntryDetail({ entry }: { entry: EntrySummary }): ReactNode {
           </Card>
         )}
         <Card title="Plants">
-          <Text>{[...entry.plantNames].sort().join(", ") || "Whole grow"}</Text>
+          <Text>{joinNames(entry.plantNames) || "Whole grow"}</Text>
         </Card>
         <PhotosCard
           photoIds={entry.photoIds}

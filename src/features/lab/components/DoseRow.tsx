@@ -11,6 +11,7 @@ import { Caption, Text } from "@/components/Text";
 import type { MixerValues } from "@/domain/lab/mixer";
 import { QUANTITIES_BY_FORM, type Nutrient } from "@/domain/lab/nutrient";
 import { isNumber } from "@/domain/numberInput";
+import { isLongName } from "@/domain/text";
 import { formatDecimal, toDisplayValue } from "@/domain/units";
 import { useUnits } from "@/state/hooks";
 import { FONTS } from "@/theme/tokens";
@@ -54,7 +55,7 @@ export const DoseRow = memo(function DoseRow({
   return (
     <Stack gap={2}>
       <Row wrap>
-        <Stack gap={0} style={styles.label}>
+        <Stack gap={0} style={[styles.label, isLongName(name) && styles.wideLabel]}>
           <Text variant="label">
             {name} <Caption>{unit.label}</Caption>
           </Text>
@@ -102,6 +103,7 @@ export const DoseRow = memo(function DoseRow({
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  wideLabel: { flexBasis: 200 },
   stepper: { width: 144, gap: 0, paddingHorizontal: 0 },
   input: { fontFamily: FONTS.semibold, textAlign: "center" }
 });

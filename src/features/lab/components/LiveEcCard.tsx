@@ -46,7 +46,13 @@ export function LiveEcCard({ plan }: { plan: MixPlan }): ReactNode {
     >
       <ResultCard
         label={
-          isCompact ? joinParts("Live EC", `target ${targetText}`, volumeText) : "Live EC"
+          isCompact
+            ? joinParts(
+                "Live EC",
+                targetText !== MISSING_VALUE && `target ${targetText}`,
+                plan.volumeL > 0 && volumeText
+              )
+            : "Live EC"
         }
         value={units.formatNumber("ec", plan.computedEc)}
         unit={units.getUnit("ec").label}

@@ -95,7 +95,7 @@ function ReadingsSheet({
           />
         }
       />
-      <FieldRow>
+      <FieldRow compact>
         <NumberField
           control={control}
           name="measuredPh"

@@ -72,7 +72,7 @@ function useMixerForm(lab: Lab, preset: MixerProps["preset"]): MixerForm {
   const form = useSchemaForm(mixerSchema, initialValues);
   const { getValues, setValue } = form;
 
-  // The mixer stays mounted, so it adopts a first water profile that is added later.
+  // The mixer stays mounted, so it selects a first water profile that is added later.
   useEffect(() => {
     if (getValues("waterProfileId") === null)
       setValue("waterProfileId", initialValues.waterProfileId);

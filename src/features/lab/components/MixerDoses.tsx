@@ -24,18 +24,13 @@ interface Props {
 }
 
 export function MixerDoses({ form, lab, values, plan }: Props): ReactNode {
-  const { requestConfirmation } = useFeedback();
+  const { showAlert } = useFeedback();
   const unknownNames = listUnknownStrengths(plan);
 
   function matchTarget(): void {
     const result = findTargetFactor(plan);
     if ("reason" in result) {
-      void requestConfirmation({
-        title: "Can't match the target",
-        message: result.reason,
-        confirmLabel: "OK",
-        cancelLabel: null
-      });
+      showAlert("Can't match the target", result.reason);
       return;
     }
     values.items.forEach(({ mlPerL }, index) => {

@@ -30,7 +30,7 @@ export const MixerSettings = memo(function MixerSettings({
   const { control, getValues, reset } = form;
   return (
     <>
-      <FieldRow>
+      <FieldRow compact>
         <RecordField
           control={control}
           name="recipeId"
@@ -52,7 +52,7 @@ export const MixerSettings = memo(function MixerSettings({
         />
       </FieldRow>
       {isTopUp ? (
-        <FieldRow key="topUp">
+        <FieldRow compact key="topUp">
           <NumberField
             control={control}
             name="currentVolumeL"
@@ -69,7 +69,7 @@ export const MixerSettings = memo(function MixerSettings({
           <NumberField control={control} name="finalEc" label="EC wanted" quantity="ec" />
         </FieldRow>
       ) : (
-        <FieldRow key="batch">
+        <FieldRow compact key="batch">
           <NumberField
             control={control}
             name="volumeL"

@@ -88,7 +88,7 @@ export function NutrientSheet({
           </Stack>
         ))}
       </Row>
-      <FieldRow>
+      <FieldRow compact>
         <NumberField
           control={control}
           name="bottleMl"

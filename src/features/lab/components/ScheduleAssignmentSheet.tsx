@@ -12,19 +12,19 @@ import { useToday } from "@/state/hooks";
 import {
   useAssignScheduleMutation,
   useGetFeedPlansQuery,
-  type ScheduleFollower
+  type ScheduleOwner
 } from "../queries";
 import { ScheduleSheet } from "./ScheduleSheet";
 
 interface Props {
-  kind: ScheduleFollower["kind"];
-  follower: Project | Plant;
+  kind: ScheduleOwner["kind"];
+  owner: Project | Plant;
   onClose: () => void;
 }
 
 export function ScheduleAssignmentSheet({
   kind,
-  follower: { id, scheduleId, scheduleStart },
+  owner: { id, scheduleId, scheduleStart },
   onClose
 }: Props): ReactNode {
   const today = useToday();

@@ -49,7 +49,7 @@ export function StrengthSheet({ nutrientForm, onResult, onClose }: Props): React
         label="Dose"
         quantity={QUANTITIES_BY_FORM[nutrientForm].dose}
       />
-      <FieldRow>
+      <FieldRow compact>
         <NumberField control={control} name="ecBefore" label="Before" quantity="ec" />
         <NumberField control={control} name="ecAfter" label="After" quantity="ec" />
       </FieldRow>

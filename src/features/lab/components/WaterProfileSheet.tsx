@@ -43,7 +43,7 @@ export function WaterProfileSheet({
       }
     >
       <TextField control={control} name="name" label="Name" placeholder="Tap water" />
-      <FieldRow>
+      <FieldRow compact>
         <NumberField control={control} name="baseEc" label="Base EC" quantity="ec" />
         <NumberField control={control} name="ph" label="pH" quantity="ph" />
       </FieldRow>

@@ -13,7 +13,12 @@ import logo from "../../../../assets/splash-light.png";
 export function Cover({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   return (
-    <SafeAreaView aria-modal role="dialog" aria-label="Cloche" style={styles.cover}>
+    <SafeAreaView
+      accessibilityViewIsModal
+      role="dialog"
+      aria-label="Cloche"
+      style={styles.cover}
+    >
       <View style={styles.brand}>
         <Image
           aria-hidden

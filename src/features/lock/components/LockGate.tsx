@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
-import { BackHandler, Keyboard, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
 import { Text } from "@/components/Text";
@@ -16,7 +16,8 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
     <>
       <View
         aria-hidden={isLocked}
-        style={{ flex: 1, display: isLocked ? "none" : "flex" }}
+        collapsable={false}
+        style={[styles.content, isLocked && styles.hidden]}
       >
         {hasUnlocked && children}
       </View>
@@ -41,3 +42,9 @@ function UnlockPrompt(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  // `display: "none"` would destroy the native views, and with them the navigation stacks.
+  hidden: { opacity: 0, pointerEvents: "none" }
+});

@@ -4,8 +4,9 @@ import { toRecordOptions } from "@/components/controls/options";
 import { useFeedback } from "@/components/feedback/useFeedback";
 import { OptionSheet } from "@/components/sheets/OptionSheet";
 import type { Plant } from "@/domain/plant";
+import { moveToProject } from "@/domain/plantResidence";
 import { useListProjectsQuery } from "@/features/grows/queries";
-import { useToday } from "@/state/hooks";
+import { useDevice } from "@/state/hooks";
 
 import { useMovePlantMutation } from "../queries";
 
@@ -18,7 +19,7 @@ export function MovePlantSheet({
 }): ReactNode {
   const { runMutation, showMessage } = useFeedback();
   const { data: projects } = useListProjectsQuery();
-  const today = useToday();
+  const { clock } = useDevice();
   const [movePlant] = useMovePlantMutation();
   if (!projects) return null;
 
@@ -30,7 +31,7 @@ export function MovePlantSheet({
       )}
       emptyMessage="You have no other grow. Create one on the Grows tab first."
       onSelect={(projectId) =>
-        runMutation(movePlant({ id: plant.id, projectId, movedDate: today }), () =>
+        runMutation(movePlant(moveToProject(plant, projectId, clock.getNow())), () =>
           showMessage("Plant moved", () => movePlant(plant))
         )
       }

@@ -46,14 +46,14 @@ export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
         deletion={{
           name,
           message:
-            "Its tasks, and the entries and photos that are only about this plant, go with it. Shared entries stay with the other plants.",
+            "Its tasks, and the entries, problems and photos that are only about this plant, go with it. Shared entries stay with the other plants.",
           deleteRecord: () => deletePlant(id)
         }}
       />
       {scheduleSheet.isOpen && (
         <ScheduleAssignmentSheet
           kind="plants"
-          follower={plant}
+          owner={plant}
           onClose={scheduleSheet.close}
         />
       )}

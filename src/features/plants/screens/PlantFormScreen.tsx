@@ -41,7 +41,8 @@ export function PlantFormScreen({ route }: RouteProps<"PlantForm">): ReactNode {
       onSave={({ count, stage, germDate, flowerStart, ...details }) =>
         savePlants({
           count,
-          plant: applyPlantDates(
+          original: route.params.plant,
+          edited: applyPlantDates(
             { ...plant, ...details },
             { stage, germDate, flowerStart },
             today

@@ -44,7 +44,9 @@ export function ProblemFormScreen({ route }: RouteProps<"ProblemForm">): ReactNo
       title={route.params.problem ? "Edit problem" : "New problem"}
       form={form}
       isSaveDisabled={photoImport.progress !== null}
-      onSave={(values) => saveProblem({ ...problem, ...values })}
+      onSave={(values) =>
+        saveProblem({ original: route.params.problem, edited: { ...problem, ...values } })
+      }
     >
       <ChoiceField
         control={control}

@@ -11,7 +11,7 @@ import { RecordMenu } from "@/components/sheets/RecordMenu";
 import { Text } from "@/components/Text";
 import { describePlantNames } from "@/domain/entryText";
 import { PROBLEM_CATEGORIES, type ProblemSummary } from "@/domain/problem";
-import { LeadUpCard } from "@/features/insights/components/LeadUpCard";
+import { PrecedingPeriodsCard } from "@/features/insights/components/PrecedingPeriodsCard";
 import { PhotosCard } from "@/features/vault/components/PhotosCard";
 import { useStackNavigation, type RouteProps } from "@/routes";
 import { useDevice, useToday } from "@/state/hooks";
@@ -91,7 +91,7 @@ function ProblemDetail({ problem }: { problem: ProblemSummary }): ReactNode {
           projectId={projectId}
           owner={{ problemId: id }}
         />
-        <LeadUpCard problem={problem} />
+        <PrecedingPeriodsCard problem={problem} />
       </ScrollBody>
     </Screen>
   );

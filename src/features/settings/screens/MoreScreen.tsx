@@ -5,7 +5,7 @@ import { ListRow } from "@/components/layout/ListRow";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { Caption } from "@/components/Text";
-import { describeLastBackup } from "@/features/backup/components/DataCard";
+import { describeLastBackup } from "@/domain/reminders/backupReminder";
 import type { RouteProps } from "@/routes";
 import { useSetting, useToday } from "@/state/hooks";
 
@@ -70,7 +70,7 @@ export function MoreScreen({ navigation }: RouteProps<"MoreHome">): ReactNode {
           <ListRow
             icon="white-balance-sunny"
             title="Daily light integral"
-            onPress={() => navigation.navigate("LightCalculator")}
+            onPress={() => navigation.navigate("DailyLight")}
           />
         </Card>
         <Caption centered>No account, no cloud, no network.</Caption>

@@ -28,7 +28,7 @@ export function TaskAction({
 }: Props): ReactNode {
   const logSheet = useDisclosure();
   const { runMutation, showMessage } = useFeedback();
-  const [completeTask, { isLoading }] = useCompleteTaskMutation();
+  const [completeTask] = useCompleteTaskMutation();
   const [reopenTask] = useReopenTaskMutation();
 
   function markDone(): Promise<void> {
@@ -44,7 +44,7 @@ export function TaskAction({
         variant={variant}
         label="Done"
         accessibilityLabel={`Done: ${title}`}
-        disabled={isLoading}
+        ignoresDoubleTap
         onPress={markDone}
       />
     );

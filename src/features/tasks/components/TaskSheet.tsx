@@ -35,7 +35,7 @@ export function TaskSheet({
     title: "",
     dueDate: today,
     repeatDays: null,
-    snoozedUntil: null,
+    snooze: null,
     ...template
   };
   const { data: plants = [] } = useListPlantsQuery({ projectId });
@@ -52,8 +52,7 @@ export function TaskSheet({
         saveTask({
           ...task,
           ...values,
-          projectId: values.plantId ? null : projectId,
-          snoozedUntil: null
+          projectId: values.plantId ? null : projectId
         })
       }
       onClose={onClose}

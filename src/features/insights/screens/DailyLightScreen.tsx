@@ -12,7 +12,7 @@ import { isNumber } from "@/domain/numberInput";
 import { MISSING_VALUE } from "@/domain/text";
 import { formatDecimal } from "@/domain/units";
 
-export function LightCalculatorScreen(): ReactNode {
+export function DailyLightScreen(): ReactNode {
   const { control } = useForm<Record<"ppfd" | "lightHours", number | null>, unknown>({
     defaultValues: { ppfd: 600, lightHours: 12 }
   });

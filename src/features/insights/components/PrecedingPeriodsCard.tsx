@@ -8,10 +8,10 @@ import { formatDifference } from "@/domain/insights/comparison";
 import type { PeriodSummary } from "@/domain/periodSummary";
 import type { Problem } from "@/domain/problem";
 import { MISSING_VALUE } from "@/domain/text";
-import { LEAD_UP_DAYS } from "@/services/insights/problemLeadUp";
+import { PERIOD_DAYS } from "@/services/insights/precedingPeriods";
 import { useUnits } from "@/state/hooks";
 
-import { useGetProblemLeadUpQuery } from "../queries";
+import { useGetPrecedingPeriodsQuery } from "../queries";
 
 const MEANS = [
   ["tempC", "Air", "temperature"],
@@ -23,13 +23,13 @@ const MEANS = [
   ["waterMl", "Water", "waterAmount"]
 ] as const;
 
-export function LeadUpCard({
+export function PrecedingPeriodsCard({
   problem: { projectId, plantIds, openedAt }
 }: {
   problem: Problem;
 }): ReactNode {
   const units = useUnits();
-  const query = useGetProblemLeadUpQuery({ projectId, plantIds, openedAt });
+  const query = useGetPrecedingPeriodsQuery({ projectId, plantIds, openedAt });
 
   function listRows(earlier: PeriodSummary, recent: PeriodSummary): TableRow[] {
     return MEANS.filter(
@@ -49,12 +49,12 @@ export function LeadUpCard({
   return (
     <Card
       title="What changed before it"
-      subtitle={`The last ${LEAD_UP_DAYS} days before it was seen, against the ${LEAD_UP_DAYS} before those.`}
+      subtitle={`The last ${PERIOD_DAYS} days before it was seen, against the ${PERIOD_DAYS} before those.`}
     >
       <QueryView query={query}>
         {({ earlier, recent }) => (
           <Table
-            headings={["", "Earlier", `Last ${LEAD_UP_DAYS}`, "Change"]}
+            headings={["", "Earlier", `Last ${PERIOD_DAYS}`, "Change"]}
             rows={listRows(earlier, recent)}
           />
         )}

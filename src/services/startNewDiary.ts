@@ -10,21 +10,7 @@ import type { Services } from ".";
 import { parsePhotoId } from "./backup/archive";
 import { calculateDigest } from "./digest";
 import type { ProgressTracker } from "./progressTracker";
-import { getPhotoPath, STAGING_DIRECTORY, VAULT_DIRECTORY } from "./vault/paths";
-
-/** The database goes first: an interruption can then leave files, but no row without its file. */
-export function deleteAllData({ device, storage, vault }: Services): Promise<void> {
-  const { cache, files, notifier, secrets } = device;
-  return vault.runExclusive(async () => {
-    await storage.close();
-    await device.database.deleteAll();
-    await files.deleteDirectory(VAULT_DIRECTORY);
-    await files.deleteDirectory(STAGING_DIRECTORY);
-    await cache.clear();
-    for (const id of await notifier.listPendingIds()) await notifier.cancel(id);
-    await secrets.clear();
-  });
-}
+import { getPhotoPath, VAULT_DIRECTORY } from "./vault/paths";
 
 async function readVaultPhotos(
   { files }: Device,
