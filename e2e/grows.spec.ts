@@ -122,3 +122,19 @@ test("leaving a changed form asks first", async ({ app }) => {
   await app.tap("Back", "Discard");
   await app.expectText("No grows yet");
 });
+
+test("several plants are flipped and moved in one step", async ({ app }) => {
+  await app.launchDemo();
+  await app.tap(
+    /^Veg shelf/,
+    "Change stage",
+    "Pine 5",
+    "Pine 6",
+    "Flower",
+    /^Move to:/,
+    "Flower tent"
+  );
+  await app.save();
+  await app.tap("Back");
+  await app.expectText("5 active plants");
+});

@@ -64,7 +64,7 @@ test("a plant is cut, dried and split into jars", async ({ app }) => {
   await app.tap("Harvest", "Jar Pine 4");
   await app.fill({ "Dry weight": "60", Jars: "2" });
   await app.save();
-  await app.expectText("Night Pine, jar 2");
+  await app.expectText("Pine 4, jar 2");
   await app.tap("Grows");
   await app.expectTile("Per watt", "0.25 g");
 });
@@ -124,4 +124,11 @@ test("a denied camera is explained on the scan screen", async ({ app }) => {
   await app.setToggle("cameraDenied");
   await app.tap("Harvest", "Scan a label");
   await app.expectText("isn't allowed to use the camera");
+});
+
+test("jars over four weeks old are marked cured together", async ({ app }) => {
+  await app.launchDemo();
+  await app.moveClock("2027-02-07T12:00");
+  await app.tap("Harvest", /^Mark the 3 jars/);
+  await app.expectText("Cured (4)", "No jars curing");
 });

@@ -89,3 +89,21 @@ test("values typed in °F, gallons and ppm reopen unchanged", async ({ app }) =>
   await app.save();
   await app.expectText("0.5 gal · EC 850 ppm (700) · Water temperature 78 °F");
 });
+
+test("closing after only picking a type does not ask", async ({ app, page }) => {
+  await app.tap("Log", "Note", "Close");
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("closing after typing and then switching type asks first", async ({ app }) => {
+  await app.tap("Log", "Note");
+  await app.fill({ Note: "Unsaved" });
+  await app.tap("Climate", "Close");
+  await app.expectText("Discard your changes?");
+});
+
+test("a reservoir check does not repeat the last amount", async ({ app }) => {
+  await logEntry(app, "Water/Feed", { Amount: "40000" });
+  await app.tap("Log", "Water/Feed", "Kind, runoff and more", "Reservoir check");
+  await expect(app.getField("Amount")).toHaveValue("");
+});

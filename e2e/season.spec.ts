@@ -51,7 +51,7 @@ test("a balcony autoflower typed with decimal commas goes from seed to a restore
     await logEntry(app, "Water/Feed", { Amount: "500", pH: "6,4", EC: "0,8" });
     await app.tap("Timeline");
     await app.expectText(
-      "18.5 °C · 62.5 % · VPD 0.80 kPa",
+      "18.5 °C · 62.5 % · VPD 0.8 kPa",
       "500 ml · pH 6.4 · EC 0.8 mS/cm"
     );
   });
@@ -126,7 +126,7 @@ test("a balcony autoflower typed with decimal commas goes from seed to a restore
     await app.tap(/^Balcony/);
     await app.expectTile("Dry", "41.5 g");
     await app.tap("Timeline");
-    await app.expectText("18.5 °C · 62.5 % · VPD 0.80 kPa");
+    await app.expectText("18.5 °C · 62.5 % · VPD 0.8 kPa");
     await app.tap("Genetics", "Stash");
     await app.expectText("2 seeds");
     await app.tap("Harvest", "Cured (1)", /^Dwarf/);

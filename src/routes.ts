@@ -57,7 +57,7 @@ export type StackParams = {
   Compare: { plant: Plant; otherId?: string };
   VpdCalculator: undefined;
   DailyLight: undefined;
-  Studio: { projectId?: string; plantId?: string; entryId?: string };
+  Studio: { projectId?: string; plantId?: string; entryId?: string; hasEnded?: boolean };
   Backup: undefined;
 };
 

@@ -80,7 +80,7 @@ export const FULL_TOURS: Record<string, Tour> = {
     "Project training log": ["Training", "Now"],
     "Project date picker": [/^Date:/],
     "Project time picker": ["Close", /^Time:/],
-    Mixer: ["Close", "Close", "Discard", "Mix Bloom"],
+    Mixer: ["Close", "Close", "Mix Bloom"],
     "Mixer applied": ["Apply"],
     "Project timeline": ["Close", "Back", "Timeline"],
     Entry: [/^Climate/],

@@ -31,13 +31,25 @@ export interface StagePeriod extends StageChange {
   dayCount: number;
 }
 
+/** Without a `germDate`, a seedling or a clone counts from its first stage. */
+function getBirthDate({
+  germDate,
+  sourcePlantId,
+  stageChanges: [first]
+}: Plant): LocalDate | null {
+  return (
+    germDate ??
+    (first && (first.stage === "seedling" || sourcePlantId) ? first.date : null)
+  );
+}
+
 /** Returns the state of `plant` as of `date`, ignoring later stage changes. */
 export function getPlantProgress(plant: Plant, date: LocalDate): PlantProgress {
   const changes = plant.stageChanges.filter((change) => change.date <= date);
   const current = changes.at(-1);
   const activeIndex = changes.findLastIndex(isActive);
   const lastActive = changes[activeIndex];
-  const birthDate = plant.germDate ?? (plant.sourcePlantId ? changes[0]?.date : null);
+  const birthDate = getBirthDate(plant);
   const endDate = changes[activeIndex + 1]?.date ?? date;
 
   const stage =
@@ -78,6 +90,7 @@ export function getExpectedHarvest(
   plant: Plant & { strain: Strain | null }
 ): LocalDate | null {
   if (!isActive(plant) || !plant.strain?.floweringDays) return null;
-  const startDate = plant.strain.type === "auto" ? plant.germDate : plant.flowerStart;
+  const startDate =
+    plant.strain.type === "auto" ? getBirthDate(plant) : plant.flowerStart;
   return startDate && addCalendarDays(startDate, plant.strain.floweringDays);
 }

@@ -26,7 +26,10 @@ export interface Project extends ScheduleAssignment {
 
 /** A project with the values of its latest climate entry and its latest watering. */
 export interface ProjectSummary extends Project, ClimateReading {
+  lastClimateAt: Instant | null;
   lastWateredAt: Instant | null;
+  /** It has plants, and none of them is active. */
+  hasEnded: boolean;
   openProblemCount: number;
 }
 

@@ -2,6 +2,9 @@ import { QUANTITIES, type Quantity, type Unit } from "./quantities";
 import type { UnitSettings } from "./settings";
 import { MISSING_VALUE } from "./text";
 
+/** From here on, an amount of water reads better in litres. */
+const LARGE_AMOUNT_ML = 10_000;
+
 /** Formats metric values in the units of one `UnitSettings`. */
 export interface Units {
   getUnit(quantity: Quantity): Unit;
@@ -50,6 +53,8 @@ export function createUnits(settings: UnitSettings): Units {
     metricValue: number | null | undefined
   ): string {
     if (metricValue === null || metricValue === undefined) return MISSING_VALUE;
+    if (quantity === "waterAmount" && metricValue >= LARGE_AMOUNT_ML)
+      return formatValue("volume", metricValue / 1000);
     return `${formatNumber(quantity, metricValue)} ${getUnit(quantity).label}`.trim();
   }
 

@@ -30,9 +30,11 @@ export async function listTaskSummaries({
     if (!project) return [];
 
     const { name, lastWateredAt } = plant ?? project;
+    const hasStoppedGrowing = plant ? !isActive(plant) : project.hasEnded;
     const isObsolete =
-      plant !== undefined &&
-      (task.kind === "watering" ? !isActive(plant) : isFinished(plant));
+      task.kind === "watering"
+        ? hasStoppedGrowing
+        : plant !== undefined && isFinished(plant);
     return {
       ...task,
       subject: {

@@ -1,5 +1,6 @@
 import { linkMix, prefillEntry } from "@/domain/entryPrefill";
 import { estimateElements, findTargetFactor } from "@/domain/lab/mix";
+import { calculateReservoirEc } from "@/domain/lab/mixer";
 import { describeRunOut } from "@/domain/lab/stock";
 import { nutrientSchema } from "@/domain/validation/lab";
 
@@ -41,11 +42,22 @@ test("a target below the water's EC is explained", () => {
   );
 });
 
-test("an unknown strength prevents matching the target", () => {
+test("a mix of unknown strengths cannot match a target", () => {
   expect(
     findTargetFactor(buildMix({ targetEc: 1 }, [buildNutrient({ ecPerMlPerL: null })]))
       .reason
-  ).toMatch(/strength of Base/);
+  ).toMatch(/known strength/);
+});
+
+test("a top-up reports the EC that the reservoir ends at", () => {
+  const values = {
+    isTopUp: true,
+    currentVolumeL: 30,
+    currentEc: 1.9,
+    finalVolumeL: 40,
+    finalEc: 1
+  };
+  expect(calculateReservoirEc(values, buildMix(values))).toBeCloseTo(1.55);
 });
 
 test("the run-out date follows the recent rate of use", () => {

@@ -10,7 +10,7 @@ import { DEFAULT_SETTINGS } from "@/domain/settings";
 import { listReminders } from "@/services/reminders/sources";
 
 import { assertProperty } from "../support/property";
-import { buildEntry, buildSoilBatch, buildTask } from "../support/records";
+import { buildEntry, buildPlant, buildSoilBatch, buildTask } from "../support/records";
 import { openSeededServices, openTestServices } from "../support/testDevice";
 
 async function openDiaryWithTask(overrides = {}) {
@@ -146,4 +146,10 @@ test("a watering ends a watering reminder's snooze", async () => {
   expect(await storage.read(listReminders)).toMatchObject([
     { dueAt: "2027-01-09T09:00:00.000Z" }
   ]);
+});
+
+test("a grow's watering reminder stops when its last plant is harvested", async () => {
+  const { storage } = await openDiaryWithTask({ kind: "watering", repeatDays: 2 });
+  await storage.write(({ plants }) => plants.save(buildPlant({ drying: "2027-01-05" })));
+  expect(await storage.read(listReminders)).toEqual([]);
 });

@@ -1,6 +1,7 @@
 import { getWeekNumber, type DateRange, type LocalDate } from "../calendar";
 import { formatDate } from "../dateText";
 import { describeEquipment, type Equipment } from "../equipment";
+import { calculateYield } from "../harvest/yield";
 import { TECHNIQUES } from "../logEntry";
 import type { PeriodSummary } from "../periodSummary";
 import { isActive, type Plant, type PlantSummary } from "../plant";
@@ -15,6 +16,7 @@ export const CARD_TOGGLES = {
   setup: "Setup info",
   photo: "Photo",
   projectName: "Grow's name",
+  yield: "Dry yield",
   note: "Latest note",
   dates: "Calendar dates"
 };
@@ -26,6 +28,7 @@ export const DEFAULT_CARD_TOGGLES: CardToggles = {
   setup: true,
   photo: true,
   projectName: false,
+  yield: false,
   note: false,
   dates: false
 };
@@ -127,6 +130,7 @@ export function buildCard(
     getProjectProgress(project, plants, range.to).leadPlant ??
     plants.find(({ harvestDate }) => harvestDate !== null) ??
     plants[0];
+  const harvest = calculateYield(plants, []);
   const training = summary.techniques
     .map((technique) => TECHNIQUES[technique])
     .join(", ");
@@ -141,6 +145,9 @@ export function buildCard(
     ),
     climate: toggles.climate ? listClimateFigures(summary, units) : [],
     details: [
+      toggles.yield && harvest
+        ? `Yield: ${units.formatValue("weight", harvest.totalG)} dry`
+        : "",
       describeFeeding(summary, units),
       training && `Training: ${training}`,
       toggles.setup ? describeSetup(data, units) : ""

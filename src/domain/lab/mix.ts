@@ -58,11 +58,10 @@ export function estimateElements({ items }: MixPlan): Record<"n" | "p" | "k", nu
   };
 }
 
-/** Returns the factor that scales every dose to reach `targetEc`, or why there is none. */
+/** Returns the factor that scales the doses of known strength to reach `targetEc`, or why there is none. */
 export function findTargetFactor(plan: MixPlan): { factor: number } | { reason: string } {
   const { targetEc, baseEc, waterName, items } = plan;
   const addedEc = calculateAddedEc(items);
-  const unknownNames = listUnknownStrengths(plan);
 
   if (targetEc === null) return { reason: "Enter a target first." };
   if (baseEc >= targetEc) {
@@ -70,11 +69,8 @@ export function findTargetFactor(plan: MixPlan): { factor: number } | { reason: 
       reason: `${waterName} alone is already at or over the target. Use purer water, or raise the target.`
     };
   }
-  if (unknownNames.length > 0)
-    return {
-      reason: `Add the strength of ${unknownNames.join(", ")} on the Shelf first.`
-    };
-  if (addedEc === 0) return { reason: "Enter at least one dose that raises the EC." };
+  if (addedEc === 0)
+    return { reason: "Enter a dose of at least one product with a known strength." };
   return { factor: (targetEc - baseEc) / addedEc };
 }
 

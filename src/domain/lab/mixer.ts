@@ -70,10 +70,11 @@ export function createMixerValues(
   };
 }
 
-/** Clears the inputs that the selected mode hides. */
+/** Clears the inputs that the selected mode hides, and reads a blank dose as 0. */
 export function normalizeMixerValues(values: MixerValues): MixerValues {
   return {
     ...values,
+    items: values.items.map((dose) => ({ ...dose, mlPerL: dose.mlPerL ?? 0 })),
     ...(values.isTopUp ? { volumeL: null, targetEc: null } : EMPTY_TOP_UP)
   };
 }
@@ -132,4 +133,14 @@ export function planMix(values: MixerValues, catalog: LabCatalog): MixPlan {
     items,
     computedEc: baseEc + calculateAddedEc(items)
   };
+}
+
+/** The reservoir's EC after adding `plan`; null unless the top-up's inputs are complete. */
+export function calculateReservoirEc(
+  { isTopUp, currentVolumeL, currentEc }: MixerValues,
+  { volumeL, computedEc }: MixPlan
+): number | null {
+  if (!isTopUp || !isNumber(currentVolumeL) || !isNumber(currentEc) || volumeL === 0)
+    return null;
+  return (currentVolumeL * currentEc + volumeL * computedEc) / (currentVolumeL + volumeL);
 }

@@ -30,10 +30,15 @@ export const harvestSchema = z
     values.isJarred ? values : { ...values, dryWeightG: null, jarCount: 1, label: "" }
   )
   .pipe(
-    harvestFields.refine(({ isJarred, dryWeightG }) => !isJarred || dryWeightG !== null, {
-      path: ["dryWeightG"],
-      message: "Enter the dry weight"
-    })
+    harvestFields
+      .refine(({ isJarred, dryWeightG }) => !isJarred || dryWeightG !== null, {
+        path: ["dryWeightG"],
+        message: "Enter the dry weight"
+      })
+      .refine(
+        ({ wetWeightG, dryWeightG }) => (dryWeightG ?? 0) <= (wetWeightG ?? Infinity),
+        { path: ["dryWeightG"], message: "That is more than the wet weight" }
+      )
   );
 
 export const jarSchema = z

@@ -42,7 +42,8 @@ export function createPlantSchema(plant: Plant, today: LocalDate): typeof plantF
 const stageChangeFields = z.object({
   plantIds: z.array(z.string()).min(1, "Pick at least one plant"),
   stage: defineChoice(STAGES),
-  date: dateSchema
+  date: dateSchema,
+  moveToProjectId: optionalIdSchema.optional()
 });
 
 export function createStageChangeSchema(today: LocalDate): typeof stageChangeFields {

@@ -22,7 +22,8 @@ export const {
   useListLightsQuery,
   useRecordHarvestMutation,
   useSaveJarMutation,
-  useUpdateJarMutation,
+  useSaveJarProfileMutation,
+  useSetJarStatusMutation,
   useDeleteJarMutation,
   useBurpJarsMutation,
   useSaveBurpMutation,
@@ -59,13 +60,20 @@ export const {
         await saveJar(repositories, jar);
       })
     ),
-    updateJar: build.mutation(
+    saveJarProfile: build.mutation(
+      defineWrite(["Jar"], ({ jars }, { id, ...profile }: JarProfile & { id: string }) =>
+        jars.update(id, profile)
+      )
+    ),
+    setJarStatus: build.mutation(
       defineWrite(
         ["Jar"],
-        (
+        async (
           { jars },
-          { id, ...changes }: { id: string } & (JarProfile | Pick<Jar, "status">)
-        ) => jars.update(id, changes)
+          { jarIds, status }: { jarIds: string[]; status: Jar["status"] }
+        ) => {
+          for (const id of jarIds) await jars.update(id, { status });
+        }
       )
     ),
     deleteJar: build.mutation(

@@ -1,6 +1,7 @@
 import { toLocalDate } from "@/domain/calendar";
 import { mergeEdit, type Edit } from "@/domain/edits";
 import type { Plant, StageChange } from "@/domain/plant";
+import { moveToProject } from "@/domain/plantResidence";
 import { changeStage, replaceStageHistory } from "@/domain/stageHistory";
 import { ALL_TAGS, api, type Tag } from "@/state/api";
 import { defineRead, defineWrite } from "@/state/endpoints";
@@ -54,12 +55,22 @@ export const {
         ["Plant"],
         async (
           { plants },
-          { plantIds, ...change }: StageChange & { plantIds: string[] },
+          {
+            plantIds,
+            moveToProjectId,
+            ...change
+          }: StageChange & { plantIds: string[]; moveToProjectId?: string | null },
           { clock }
         ) => {
           const today = toLocalDate(clock.getNow());
-          for (const plant of await plants.list({ ids: plantIds }))
-            await plants.save(changeStage(plant, change, today));
+          for (const plant of await plants.list({ ids: plantIds })) {
+            const changed = changeStage(plant, change, today);
+            await plants.save(
+              moveToProjectId
+                ? moveToProject(changed, moveToProjectId, clock.getNow())
+                : changed
+            );
+          }
         }
       )
     ),

@@ -32,16 +32,18 @@ export function getCardHeight(width: number, { shape }: CardAppearance): number 
 export function useStudioForm({
   projectId,
   plantId,
-  entryId
+  entryId,
+  hasEnded
 }: StackParams["Studio"] & { projectId: string }): SchemaForm<StudioValues> {
   const today = useToday();
   const { isDark } = usePalette();
+  const rangePeriod = hasEnded ? "whole" : "sevenDays";
   return useForm<StudioValues, unknown>({
     defaultValues: {
       projectId,
       plantId: plantId ?? null,
       entryId: entryId ?? null,
-      period: entryId ? "entry" : "sevenDays",
+      period: entryId ? "entry" : rangePeriod,
       from: addCalendarDays(today, -13),
       to: today,
       photoId: null,

@@ -22,7 +22,9 @@ async function fillJars(
   const strainIds = new Set(plants.map(({ strainId }) => strainId));
   const strain = strainIds.size === 1 ? plants[0]?.strain : null;
   const baseLabel =
-    label || strain?.name || describePlantNames(plants.map(({ name }) => name));
+    label ||
+    (plants.length > 1 && strain?.name) ||
+    describePlantNames(plants.map(({ name }) => name));
 
   for (let number = 1; number <= jarCount; number++) {
     const jar = createJar({

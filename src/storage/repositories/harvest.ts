@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 
 import type { BurpEvent, Jar, JarSummary } from "@/domain/harvest/jar";
 import type { Plant } from "@/domain/plant";
@@ -12,6 +12,7 @@ import { matchIfSet, selectArray } from "./expressions";
 export interface JarFilter {
   id?: string;
   strainId?: string;
+  plantId?: string;
   status?: Jar["status"];
 }
 
@@ -19,7 +20,11 @@ export class JarRepository extends RecordRepository<Jar> {
   protected readonly table = jars;
 
   /** Curing jars by their next burp, then cured jars, newest first. */
-  list({ id, strainId, status }: JarFilter): Promise<JarSummary[]> {
+  list({ id, strainId, plantId, status }: JarFilter): Promise<JarSummary[]> {
+    const plantJarIds = this.orm
+      .select({ id: jarPlants.jarId })
+      .from(jarPlants)
+      .where(matchIfSet(jarPlants.plantId, plantId));
     const plantNames = selectArray<string>(
       sql`coalesce(${plants.name}, ${jarPlants.plantName})`,
       sql`${jarPlants} left join ${plants} on ${plants.id} = ${jarPlants.plantId} where ${jarPlants.jarId} = ${jars.id}`
@@ -31,6 +36,7 @@ export class JarRepository extends RecordRepository<Jar> {
       .where(
         and(
           matchIfSet(jars.id, id),
+          inArray(jars.id, plantJarIds).if(plantId),
           matchIfSet(jars.strainId, strainId),
           matchIfSet(jars.status, status)
         )

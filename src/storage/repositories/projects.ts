@@ -8,11 +8,13 @@ import {
   isNull,
   ne,
   or,
+  sql,
   type SQL
 } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Instant } from "@/domain/calendar";
+import { ACTIVE_STAGES } from "@/domain/plant";
 import type { Project, ProjectSummary } from "@/domain/project";
 
 import { tasks } from "../schema/care";
@@ -91,11 +93,18 @@ export class ProjectRepository extends RecordRepository<Project> {
   }
 
   private selectSummaries(condition: SQL): Promise<ProjectSummary[]> {
+    // Null for a project without plants.
+    const hasActivePlant = this.orm
+      .select({ value: sql`max(${inArray(plants.stage, ACTIVE_STAGES)})` })
+      .from(plants)
+      .where(eq(plants.projectId, projects.id));
     const isClimate = eq(entries.type, "climate");
 
     return this.orm
       .select({
         ...getTableColumns(projects),
+        hasEnded: sql`${hasActivePlant} is 0`.mapWith(Boolean),
+        lastClimateAt: this.selectFromLatestEntry<Instant>(entries.at, isClimate),
         openProblemCount: this.orm.$count(
           problems,
           and(eq(problems.projectId, projects.id), isNull(problems.resolvedAt))

@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
 
 import { Tile, Tiles } from "@/components/layout/Tiles";
+import { countDaysBetween, toLocalDate } from "@/domain/calendar";
 import { calculateVpd } from "@/domain/climate";
-import { formatDaysAgoShort } from "@/domain/dateText";
+import { formatDate, formatDaysAgoShort } from "@/domain/dateText";
 import type { ProjectSummary } from "@/domain/project";
 import { MISSING_VALUE } from "@/domain/text";
 import { useToday, useUnits } from "@/state/hooks";
@@ -15,9 +16,15 @@ interface Props {
 export function ConditionTiles({ project, showsVpd }: Props): ReactNode {
   const units = useUnits();
   const today = useToday();
+  const climateDate = project.lastClimateAt ? toLocalDate(project.lastClimateAt) : today;
+  const isStale = countDaysBetween(climateDate, today) > 1;
+
   return (
     <Tiles>
-      <Tile label="Air" value={units.formatValue("temperature", project.tempC)} />
+      <Tile
+        label={isStale ? `Air, ${formatDate(climateDate, climateDate)}` : "Air"}
+        value={units.formatValue("temperature", project.tempC)}
+      />
       <Tile label="Humidity" value={units.formatValue("percent", project.humidityPct)} />
       {showsVpd && (
         <Tile

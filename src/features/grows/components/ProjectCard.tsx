@@ -40,7 +40,10 @@ export const ProjectCard = memo(function ProjectCard({
         project.archived ? (
           <Badge label="Archived" />
         ) : (
-          <Badge label={label} tone={stage ? STAGE_TONES[stage] : "quiet"} />
+          <Badge
+            label={project.hasEnded ? joinParts(label, "ended") : label}
+            tone={stage ? STAGE_TONES[stage] : "quiet"}
+          />
         )
       }
       onPress={() => navigation.navigate("Project", { projectId: project.id })}
@@ -52,7 +55,7 @@ export const ProjectCard = memo(function ProjectCard({
           <ProblemFlag count={project.openProblemCount} />
         </Row>
       )}
-      {!project.archived && <ConditionTiles project={project} />}
+      {!project.archived && !project.hasEnded && <ConditionTiles project={project} />}
     </Card>
   );
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useFeedback } from "@/components/feedback/useFeedback";
 import { ActionMenu } from "@/components/sheets/ActionMenu";
 import { useDisclosure } from "@/components/useDisclosure";
-import type { Project } from "@/domain/project";
+import type { ProjectSummary } from "@/domain/project";
 import { formatCount } from "@/domain/text";
 import { ScheduleAssignmentSheet } from "@/features/lab/components/ScheduleAssignmentSheet";
 import { useStackNavigation } from "@/routes";
@@ -41,7 +41,7 @@ function describeDeletion({
   return `This also deletes ${contents.join(", ") || "its settings"}, for good. Jars and pollinations stay.${movedWarning}`;
 }
 
-export function ProjectMenu({ project }: { project: Project }): ReactNode {
+export function ProjectMenu({ project }: { project: ProjectSummary }): ReactNode {
   const navigation = useStackNavigation();
   const { runMutation, showMessage, confirmDeletion } = useFeedback();
   const [setArchived] = useSetProjectArchivedMutation();
@@ -91,7 +91,8 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
           {
             icon: "share-variant-outline",
             label: "Make a card or CSV",
-            onPress: () => navigation.navigate("Studio", { projectId: id })
+            onPress: () =>
+              navigation.navigate("Studio", { projectId: id, hasEnded: project.hasEnded })
           },
           {
             icon: "archive-outline",

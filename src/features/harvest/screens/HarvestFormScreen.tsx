@@ -30,8 +30,12 @@ export function HarvestFormScreen({
   const today = useToday();
   const { showMessage } = useFeedback();
   const { data: projectPlants = preselected } = useListPlantsQuery({ projectId });
+  // When jarring plants that are already cut, living ones are not offered.
+  const startsJarred = !preselected.every(isActive);
   const plants = projectPlants.filter(
-    (plant) => !isFinished(plant) || preselectedIds.includes(plant.id)
+    (plant) =>
+      (startsJarred ? plant.stage === "drying" : !isFinished(plant)) ||
+      preselectedIds.includes(plant.id)
   );
   const [recordHarvest] = useRecordHarvestMutation();
 
@@ -39,7 +43,7 @@ export function HarvestFormScreen({
     plantIds: preselectedIds,
     cutDate: today,
     wetWeightG: null,
-    isJarred: !preselected.every(isActive),
+    isJarred: startsJarred,
     dryWeightG: null,
     jarCount: 1,
     label: "",
@@ -108,7 +112,7 @@ export function HarvestFormScreen({
               control={control}
               name="label"
               label="Label"
-              placeholder="The strain's name"
+              placeholder="The plant's or strain's name"
             />
             <DateTimeField control={control} name="sealedAt" label="Sealed" />
           </>

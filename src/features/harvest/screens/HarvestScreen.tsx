@@ -20,6 +20,7 @@ import { BurpButton } from "../components/BurpButton";
 import { DryingCard } from "../components/DryingCard";
 import { JarCard } from "../components/JarCard";
 import { JarSheet } from "../components/JarSheet";
+import { MarkCuredButton } from "../components/MarkCuredButton";
 import { useGetHarvestOverviewQuery, useListJarsQuery } from "../queries";
 
 export function HarvestScreen({ navigation }: RouteProps<"HarvestHome">): ReactNode {
@@ -84,6 +85,7 @@ function CuringJars({ dryingPlants, curingJars, onAddJar }: CuringProps): ReactN
   return (
     <ListBody
       items={curingJars}
+      footer={<MarkCuredButton jars={curingJars} />}
       renderItem={(jar) => <JarCard jar={jar} />}
       header={
         <>

@@ -13,7 +13,7 @@ import { profileSchema } from "@/domain/validation/harvest";
 import type { RouteProps } from "@/routes";
 
 import { RatingRow } from "../components/RatingRow";
-import { useUpdateJarMutation } from "../queries";
+import { useSaveJarProfileMutation } from "../queries";
 
 export function JarProfileScreen({
   navigation,
@@ -21,7 +21,7 @@ export function JarProfileScreen({
 }: RouteProps<"JarProfile">): ReactNode {
   const { jar, kind } = route.params;
   const isCompact = useIsCompactWindow();
-  const [updateJar] = useUpdateJarMutation();
+  const [saveProfile] = useSaveJarProfileMutation();
   const form = useSchemaForm(profileSchema, { aroma: jar.aroma, effect: jar.effect });
   const ratings = useWatch({ control: form.control, name: kind });
 
@@ -30,7 +30,7 @@ export function JarProfileScreen({
       overline="Profile"
       title={jar.label}
       form={form}
-      onSave={(profile) => updateJar({ ...profile, id: jar.id })}
+      onSave={(profile) => saveProfile({ ...profile, id: jar.id })}
       toolbar={
         <>
           <PillBar

@@ -24,7 +24,7 @@ import { JarStatusCard } from "../components/JarStatusCard";
 import {
   useDeleteJarMutation,
   useGetJarQuery,
-  useUpdateJarMutation,
+  useSetJarStatusMutation,
   type JarDetail
 } from "../queries";
 
@@ -42,7 +42,7 @@ function JarPage({ jar, burps }: JarDetail): ReactNode {
   const today = useToday();
   const editSheet = useDisclosure();
   const { runMutation } = useFeedback();
-  const [updateJar] = useUpdateJarMutation();
+  const [setStatus] = useSetJarStatusMutation();
   const [deleteJar] = useDeleteJarMutation();
   const { id, label } = jar;
   const isCuring = jar.status === "curing";
@@ -85,7 +85,9 @@ function JarPage({ jar, burps }: JarDetail): ReactNode {
             variant="outlined"
             label={isCuring ? "Mark cured" : "Back to curing"}
             onPress={() =>
-              runMutation(updateJar({ id, status: isCuring ? "cured" : "curing" }))
+              runMutation(
+                setStatus({ jarIds: [id], status: isCuring ? "cured" : "curing" })
+              )
             }
           />
         </Row>

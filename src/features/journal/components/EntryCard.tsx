@@ -23,7 +23,8 @@ export const EntryCard = memo(function EntryCard({
   entry: EntrySummary;
 }): ReactNode {
   const navigation = useStackNavigation();
-  const values = describeEntryValues(entry, useUnits());
+  const units = useUnits();
+  const values = describeEntryValues(entry, units);
 
   return (
     <Card
@@ -34,7 +35,12 @@ export const EntryCard = memo(function EntryCard({
       onPress={() => navigation.navigate("Entry", { entryId: entry.id })}
     >
       {values !== "" && <Text variant="label">{values}</Text>}
-      {entry.mix && <Caption>{describeMixItems(entry.mix)}</Caption>}
+      {entry.mix && (
+        <Caption>
+          {units.formatValue("volume", entry.mix.volumeL)} mix:{" "}
+          {describeMixItems(entry.mix)}
+        </Caption>
+      )}
       {entry.note !== "" && <Text numberOfLines={4}>{entry.note}</Text>}
       <PhotoPreviews photoIds={entry.photoIds} />
     </Card>

@@ -16,11 +16,13 @@ import { formatDateTime } from "@/domain/dateText";
 import type { LatestEntries } from "@/domain/entryPrefill";
 import {
   MEASUREMENTS_BY_TYPE,
+  NON_WATERING_KINDS,
   TECHNIQUES,
   WATER_KINDS,
   type EntryDraft,
   type EntryMeasurement,
-  type LogEntry
+  type LogEntry,
+  type WaterKind
 } from "@/domain/logEntry";
 import type { Plant, Stage } from "@/domain/plant";
 import type { Project } from "@/domain/project";
@@ -58,7 +60,7 @@ function describeSource(
 
 /** The fields of the selected entry type, with the rarely used ones collapsed. */
 export function EntryFields({
-  form: { control },
+  form: { control, getFieldState, setValue },
   project,
   plants,
   prefillSources
@@ -79,6 +81,11 @@ export function EntryFields({
     today
   );
   const noteField = <TextField control={control} name="note" label="Note" multiline />;
+
+  function clearPrefilledAmount(kind: WaterKind): void {
+    if (NON_WATERING_KINDS.includes(kind) && !getFieldState("waterMl").isDirty)
+      setValue("waterMl", null);
+  }
 
   return (
     <>
@@ -116,6 +123,7 @@ export function EntryFields({
             name="waterKind"
             label="Kind"
             options={toOptions(WATER_KINDS)}
+            onSelect={clearPrefilledAmount}
             optional
           />
         )}

@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
-import { useController, type Control } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { TouchableRipple } from "react-native-paper";
 
 import { toOptions } from "@/components/controls/options";
 import { FieldError } from "@/components/forms/Field";
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { Icon } from "@/components/Icon";
 import { Row, Stack } from "@/components/layout/Stack";
 import { Text } from "@/components/Text";
@@ -13,7 +14,12 @@ import { RADIUS } from "@/theme/tokens";
 
 import { ENTRY_ICONS } from "./entryIcons";
 
-export function EntryTypeField({ control }: { control: Control<EntryDraft> }): ReactNode {
+/** Picking a type does not make the form dirty, since it enters nothing that could be lost. */
+export function EntryTypeField({
+  form: { control, resetField }
+}: {
+  form: SchemaForm<EntryDraft>;
+}): ReactNode {
   const styles = useStyles();
   const { field, fieldState } = useController({ control, name: "type" });
 
@@ -30,7 +36,7 @@ export function EntryTypeField({ control }: { control: Control<EntryDraft> }): R
               role="radio"
               aria-label={label}
               aria-checked={isSelected}
-              onPress={() => field.onChange(value)}
+              onPress={() => resetField("type", { defaultValue: value })}
               style={[styles.tile, isSelected && styles.selected]}
             >
               <>

@@ -7,6 +7,7 @@ import { Caption } from "@/components/Text";
 import { formatTime } from "@/domain/dateText";
 import { describeMixItems, getMixTitle, type Mix } from "@/domain/lab/mix";
 import type { EntryDraft } from "@/domain/logEntry";
+import { QUANTITIES } from "@/domain/quantities";
 import { joinParts } from "@/domain/text";
 import { useUnits } from "@/state/hooks";
 
@@ -33,6 +34,11 @@ export function LinkedMix({ control, mix, onRemove }: Props): ReactNode {
       <Caption style={{ flexShrink: 1 }}>
         Mixed at {formatTime(mix.at)}: {describeMixItems(mix)}
       </Caption>
+      {mix.volumeL * 1000 > QUANTITIES.waterAmount.max && (
+        <Caption>
+          A mix this large shows its own volume, so Amount can stay empty.
+        </Caption>
+      )}
     </Row>
   );
 }

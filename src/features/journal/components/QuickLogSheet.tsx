@@ -103,7 +103,7 @@ function QuickLogForm({
       }
       onClose={onClose}
     >
-      <EntryTypeField control={control} />
+      <EntryTypeField form={form} />
       {mix && <LinkedMix control={control} mix={mix} onRemove={unlinkMix} />}
       <EntryFields
         form={form}

@@ -16,6 +16,7 @@ import { LiveEcCard } from "./LiveEcCard";
 import { MixerDoses } from "./MixerDoses";
 import { MixerSettings, type MixerForm } from "./MixerSettings";
 import { MixLogFlow } from "./MixLogFlow";
+import { TopUpNotice } from "./TopUpNotice";
 
 export interface MixerProps {
   preset?: Partial<MixerValues>;
@@ -46,11 +47,14 @@ export function Mixer({ lab, preset, logTarget }: MixerProps & { lab: Lab }): Re
       <LiveEcCard plan={plan} />
       <ScrollBody>
         <MixerSettings form={form} lab={lab} isTopUp={values.isTopUp} />
+        <TopUpNotice values={values} plan={plan} />
         <MixerDoses form={form} lab={lab} values={values} plan={plan} />
         <SaveButton
           form={form}
           saveLabel="Apply"
-          onSave={() => applyMix({ ...plan, id: mixId })}
+          onSave={() =>
+            applyMix({ ...plan, id: mixId, items: plan.items.filter(({ ml }) => ml > 0) })
+          }
           onSaved={setAppliedMix}
         />
         {plan.items.length > 0 && <ElementsCard plan={plan} />}

@@ -33,10 +33,13 @@ export function MixerDoses({ form, lab, values, plan }: Props): ReactNode {
       showAlert("Can't match the target", result.reason);
       return;
     }
-    values.items.forEach(({ mlPerL }, index) => {
-      if (isNumber(mlPerL))
+    for (const [index, { nutrientId, mlPerL }] of values.items.entries()) {
+      const hasStrength = plan.items.some(
+        (item) => item.nutrientId === nutrientId && item.ecPerMlPerL !== null
+      );
+      if (hasStrength && isNumber(mlPerL))
         form.setValue(`items.${index}.mlPerL`, mlPerL * result.factor);
-    });
+    }
   }
 
   function describeDose(nutrient: ShelfItem, index: number): string {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { RecordMenu } from "@/components/sheets/RecordMenu";
 import { useDisclosure } from "@/components/useDisclosure";
-import type { Plant } from "@/domain/plant";
+import { isActive, type Plant } from "@/domain/plant";
 import { ScheduleAssignmentSheet } from "@/features/lab/components/ScheduleAssignmentSheet";
 import { useStackNavigation } from "@/routes";
 
@@ -30,7 +30,12 @@ export function PlantMenu({ plant }: { plant: Plant }): ReactNode {
           {
             icon: "share-variant-outline",
             label: "Make an update card",
-            onPress: () => navigation.navigate("Studio", { projectId, plantId: id })
+            onPress: () =>
+              navigation.navigate("Studio", {
+                projectId,
+                plantId: id,
+                hasEnded: !isActive(plant)
+              })
           },
           plant.flowerStart !== null && {
             icon: "compare-horizontal",

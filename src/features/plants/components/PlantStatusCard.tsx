@@ -55,7 +55,7 @@ export function PlantStatusCard({ plant }: { plant: PlantSummary }): ReactNode {
       </Tiles>
       <Row wrap>
         <Button fill variant="outlined" label="Change stage" onPress={stageSheet.open} />
-        {plant.stage !== "dead" && (
+        {plant.stage !== "dead" && plant.yieldG === null && (
           <Button
             fill
             variant="outlined"

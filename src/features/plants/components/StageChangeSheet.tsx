@@ -3,12 +3,14 @@ import type { ReactNode } from "react";
 import { toOptions, toRecordOptions } from "@/components/controls/options";
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { DateField } from "@/components/forms/DateField";
+import { FieldRow } from "@/components/forms/Field";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { MultiChoiceField } from "@/components/forms/MultiChoiceField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { STAGES, type Plant, type Stage } from "@/domain/plant";
 import { getPlantProgress } from "@/domain/plantProgress";
 import { createStageChangeSchema } from "@/domain/validation/plants";
+import { ProjectField } from "@/features/grows/components/ProjectField";
 import { useToday } from "@/state/hooks";
 
 import { useChangeStagesMutation } from "../queries";
@@ -37,7 +39,8 @@ export function StageChangeSheet({ plants, preselected, onClose }: Props): React
     stage: firstPlant
       ? SUGGESTED_NEXT_STAGE[getPlantProgress(firstPlant, today).stage]
       : "veg",
-    date: today
+    date: today,
+    moveToProjectId: null
   });
   const { control } = form;
 
@@ -57,7 +60,15 @@ export function StageChangeSheet({ plants, preselected, onClose }: Props): React
         label="New stage"
         options={toOptions(STAGES)}
       />
-      <DateField control={control} name="date" label="From" allowsFuture />
+      <FieldRow>
+        <DateField control={control} name="date" label="From" allowsFuture />
+        <ProjectField
+          control={control}
+          name="moveToProjectId"
+          label="Move to"
+          noneLabel="Stay here"
+        />
+      </FieldRow>
     </FormSheet>
   );
 }
