@@ -1,4 +1,5 @@
 import type { Device } from "@/device";
+import { openEagerly } from "@/device/database";
 import { imageEncoder } from "@/device/expo/imageEncoder";
 import { imagePicker } from "@/device/expo/imagePicker";
 import { locator } from "@/device/expo/location";
@@ -22,7 +23,7 @@ export function createDevDevice(): DevDevice {
     cache: browserCache,
     clipboard,
     viewCapture,
-    database: browserDatabase,
+    database: openEagerly(browserDatabase),
     documents: browserDocuments,
     files: createBrowserFileStore(),
     imageEncoder,

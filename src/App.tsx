@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -11,15 +10,13 @@ import { PaletteProvider } from "@/theme/PaletteProvider";
 export function App({ device }: { device: Device }): ReactNode {
   return (
     <StateProvider device={device}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider preload={false}>
-            <PaletteProvider>
-              <Root />
-            </PaletteProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider preload={false}>
+          <PaletteProvider>
+            <Root />
+          </PaletteProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </StateProvider>
   );
 }

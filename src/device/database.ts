@@ -20,3 +20,12 @@ export interface DatabaseDriver {
   /** Deletes the closed database, and those that were moved aside. */
   deleteAll(): Promise<void>;
 }
+
+/** Starts the first `open` at once, so that it overlaps module evaluation and the first render. */
+export function openEagerly(driver: DatabaseDriver): DatabaseDriver {
+  const firstConnection = driver.open();
+  // The rejection is handled later, by the caller that receives this promise.
+  firstConnection.catch(() => undefined);
+  const pendingConnections = [firstConnection];
+  return { ...driver, open: () => pendingConnections.pop() ?? driver.open() };
+}

@@ -1,7 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
-import { parseISO } from "date-fns/parseISO";
 import { set } from "date-fns/set";
 
 /** A calendar date in the local time zone, formatted as YYYY-MM-DD. */
@@ -21,16 +20,17 @@ export function toLocalDate(instant: Date | Instant | number): LocalDate {
 
 /** Returns local midnight at the start of `date`. */
 export function parseLocalDate(date: LocalDate): Date {
-  return parseISO(date);
+  // A date-time without an offset is local. This is many times faster than `parseISO`.
+  return new Date(`${date}T00:00:00`);
 }
 
 export function combineDateAndTime(date: LocalDate, time: TimeOfDay): Date {
-  return set(parseISO(date), time);
+  return set(parseLocalDate(date), time);
 }
 
 /** Counts calendar days; the result is negative when `end` precedes `start`. */
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(start));
+  return differenceInCalendarDays(parseLocalDate(end), parseLocalDate(start));
 }
 
 /** Returns the 1-based day number of `date` in a period that begins on `start`. */
@@ -43,7 +43,7 @@ export function getWeekNumber(dayNumber: number): number {
 }
 
 export function addCalendarDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseISO(date), dayCount));
+  return toLocalDate(addDays(parseLocalDate(date), dayCount));
 }
 
 export function getDayStart(date: LocalDate): Instant {

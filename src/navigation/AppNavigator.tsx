@@ -1,45 +1,41 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
-import { useMemo, useState, type ReactNode } from "react";
+import { NavigationContainer } from "@react-navigation/native";
+import { memo, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/Icon";
 import { listKeys } from "@/domain/collections";
+import type { TabName } from "@/domain/settings";
 import { settingsApi } from "@/features/settings/queries";
 import type { TabParams } from "@/routes";
-import { useAppDispatch, useSetting } from "@/state/hooks";
+import { useAppDispatch } from "@/state/hooks";
 import { createNavigationTheme } from "@/theme/libraryThemes";
 import { createStylesHook, usePalette } from "@/theme/styles";
 import { FONTS, PILL_RADIUS, TAB_BAR_HEIGHT } from "@/theme/tokens";
 
+import { NotificationTaps } from "./NotificationTaps";
 import { TABS } from "./tabs";
 import { TabStack } from "./TabStack";
-import { useNotificationTaps } from "./useNotificationTaps";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
-export function AppNavigator(): ReactNode {
+export const AppNavigator = memo(function AppNavigator({
+  initialTab
+}: {
+  initialTab: TabName;
+}): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
-  const lastTab = useSetting("lastTab");
+
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
 
-  const navigator = useNavigationContainerRef<TabParams>();
-  const [isReady, setIsReady] = useState(false);
-  useNotificationTaps(navigator, isReady);
-
   return (
-    <NavigationContainer
-      ref={navigator}
-      onReady={() => setIsReady(true)}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Tabs.Navigator
-        initialRouteName={lastTab}
+        initialRouteName={initialTab}
         screenListeners={({ route }) => ({
           tabPress: () =>
             dispatch(
@@ -70,9 +66,11 @@ export function AppNavigator(): ReactNode {
           <Tabs.Screen key={name} name={name} component={TabStack} />
         ))}
       </Tabs.Navigator>
+      {/* After the navigator, so that its effect runs once navigation is ready. */}
+      <NotificationTaps />
     </NavigationContainer>
   );
-}
+});
 
 const useStyles = createStylesHook((palette) => ({
   label: {

@@ -5,30 +5,32 @@ import { FeedbackProvider } from "@/components/feedback/FeedbackProvider";
 import { RecoveryScreen } from "@/features/backup/screens/RecoveryScreen";
 import { LockGate } from "@/features/lock/components/LockGate";
 import { UnprotectedNotice } from "@/features/lock/components/UnprotectedNotice";
-import { useAppSelector, useDevice } from "@/state/hooks";
+import { useAppSelector, useDevice, useSetting } from "@/state/hooks";
 import { useAppFonts } from "@/theme/useAppFonts";
 
 import { AppNavigator } from "./AppNavigator";
 
-/** Keeps the splash screen up until the fonts and the database have settled. */
+/** While the database opens, the empty navigator already mounts, hidden under the splash screen. */
 export function Root(): ReactNode {
   const { lifecycle } = useDevice();
   const status = useAppSelector((state) => state.diary.status);
-  const openCount = useAppSelector((state) => state.diary.openCount);
-  const isLoaded = useAppFonts() && status !== "opening";
+  const reopenCount = useAppSelector((state) => state.diary.reopenCount);
+  const initialTab = useSetting("lastTab");
+  const areFontsLoaded = useAppFonts();
+  const isOpening = status === "opening";
 
   useEffect(() => {
-    if (isLoaded) lifecycle.hideSplashScreen();
-  }, [isLoaded, lifecycle]);
+    if (areFontsLoaded && !isOpening) lifecycle.hideSplashScreen();
+  }, [areFontsLoaded, isOpening, lifecycle]);
 
-  if (!isLoaded) return null;
+  if (!areFontsLoaded) return null;
   return (
-    <LockGate>
+    <LockGate isOpening={isOpening}>
       <CrashBoundary>
         <FeedbackProvider>
           <UnprotectedNotice />
-          {status === "ready" ? (
-            <AppNavigator key={openCount} />
+          {isOpening || status === "ready" ? (
+            <AppNavigator key={`${reopenCount}:${initialTab}`} initialTab={initialTab} />
           ) : (
             <RecoveryScreen failure={status} />
           )}

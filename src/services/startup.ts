@@ -33,8 +33,11 @@ export async function loadDiary({
   lock
 }: Services): Promise<OpenResult> {
   try {
-    await storage.open(() => prepareFirstRun(device));
-    const settings = await storage.read((repositories) => repositories.settings.get());
+    // Queued together, so that the lock settings are read before any screen's records.
+    const [, settings] = await Promise.all([
+      storage.open(() => prepareFirstRun(device)),
+      storage.read((repositories) => repositories.settings.get())
+    ]);
     await lock.loadSettings(settings);
     return { status: "ready", settings };
   } catch (error) {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from "react";
 import { Provider } from "react-redux";
 
 import type { Device } from "@/device";
@@ -19,9 +19,15 @@ export function StateProvider({ device, children }: Props): ReactNode {
 
   useEffect(() => startApp(services, store.dispatch), [services, store]);
 
+  // Rendering `children` evaluates the UI libraries, so it waits until the database is opening.
+  const hasStarted = useSyncExternalStore(
+    store.subscribe,
+    () => store.getState().clock.now !== ""
+  );
+
   return (
     <ServicesContext value={services}>
-      <Provider store={store}>{children}</Provider>
+      <Provider store={store}>{hasStarted && children}</Provider>
     </ServicesContext>
   );
 }

@@ -7,14 +7,14 @@ import { loadDiary, type OpenResult } from "@/services/startup";
 interface DiaryState {
   status: "opening" | OpenResult["status"];
   settings: Settings;
-  /** Increases with each opening, and keys the navigator. */
-  openCount: number;
+  /** Increases when a restore or a deletion replaces the diary, which resets the navigator. */
+  reopenCount: number;
 }
 
 const initialState: DiaryState = {
   status: "opening",
   settings: DEFAULT_SETTINGS,
-  openCount: 0
+  reopenCount: 0
 };
 
 export const openDiary = createAsyncThunk<OpenResult, void, { extra: Services }>(
@@ -32,9 +32,9 @@ export const diarySlice = createSlice({
     }
   },
   extraReducers: (builder) =>
-    builder.addCase(openDiary.fulfilled, ({ openCount }, { payload }) => ({
+    builder.addCase(openDiary.fulfilled, ({ status, reopenCount }, { payload }) => ({
       ...payload,
-      openCount: openCount + 1
+      reopenCount: status === "opening" ? 0 : reopenCount + 1
     }))
 });
 

@@ -14,7 +14,8 @@ export async function readSchemaVersion(connection: SqlConnection): Promise<numb
 /** Applies the pending `migrations` in one transaction, then sets the connection's pragmas. */
 export async function migrateDatabase(
   connection: SqlConnection,
-  migrations = MIGRATIONS
+  migrations = MIGRATIONS,
+  beforeCreate?: () => Promise<void>
 ): Promise<void> {
   const version = await readSchemaVersion(connection);
   if (version > migrations.length) {
@@ -23,6 +24,7 @@ export async function migrateDatabase(
     );
   }
 
+  if (version === 0) await beforeCreate?.();
   if (version < migrations.length) {
     // A table rebuild drops the old table, which cascades while foreign keys are on.
     // The pragma has no effect inside a transaction, so it must precede BEGIN.

@@ -1,7 +1,8 @@
 import type { DatabaseDriver } from "@/device/database";
 
 import type { DiaryStorage, StorageOperation } from "./diaryStorage";
-import { migrateDatabase, readSchemaVersion } from "./migrate";
+import { migrateDatabase } from "./migrate";
+import { MIGRATIONS } from "./migrations";
 import { createRepositories } from "./repositories";
 import {
   copySnapshot,
@@ -25,8 +26,7 @@ export class SqliteStorage implements DiaryStorage {
       if (this.database) return;
       const connection = await this.driver.open();
       try {
-        if ((await readSchemaVersion(connection)) === 0) await beforeCreate?.();
-        await migrateDatabase(connection);
+        await migrateDatabase(connection, MIGRATIONS, beforeCreate);
       } catch (error) {
         await connection.close();
         throw error;

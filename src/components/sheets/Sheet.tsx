@@ -7,7 +7,11 @@ import {
   TextInput,
   View
 } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView
+} from "react-native-gesture-handler";
 import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { Portal } from "react-native-paper";
 import Animated, {
@@ -45,7 +49,9 @@ export interface SheetProps {
 export function Sheet(props: SheetProps): ReactNode {
   return (
     <Portal>
-      <SheetPanel {...props} />
+      <GestureHandlerRootView>
+        <SheetPanel {...props} />
+      </GestureHandlerRootView>
     </Portal>
   );
 }

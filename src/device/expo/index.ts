@@ -1,6 +1,7 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
 
 import type { Device } from "..";
+import { openEagerly } from "../database";
 import { cipher } from "./cipher";
 import { createDatabaseDriver } from "./database";
 import { documents } from "./documents";
@@ -24,7 +25,7 @@ export function createExpoDevice(): Device {
     cipher,
     clipboard,
     clock,
-    database: createDatabaseDriver(privateDirectory),
+    database: openEagerly(createDatabaseDriver(privateDirectory)),
     documents,
     files: createFileStore(privateDirectory),
     imageEncoder,

@@ -29,17 +29,19 @@ export const {
       defineRead(
         ["Project", "Plant", "Strain", "Entry", "Problem"],
         async ({ projects, plants }, { archived }: { archived: boolean }) => {
-          const summaries = await projects.listSummaries(archived);
-          const plantsByProject = groupBy(
-            await plants.list({ stages: ACTIVE_STAGES, archived }),
-            (plant) => plant.projectId
-          );
+          // Issued together, so that SQLite runs one while the next is being built.
+          const [summaries, activePlants, archivedCount] = await Promise.all([
+            projects.listSummaries(archived),
+            plants.list({ stages: ACTIVE_STAGES, archived }),
+            projects.countArchived()
+          ]);
+          const plantsByProject = groupBy(activePlants, (plant) => plant.projectId);
           return {
             overviews: summaries.map((project): ProjectOverview => ({
               ...project,
               activePlants: plantsByProject.get(project.id) ?? []
             })),
-            archivedCount: await projects.countArchived()
+            archivedCount
           };
         }
       )

@@ -2,7 +2,7 @@ import { getDayStart, type LocalDate } from "@/domain/calendar";
 import type { LatestEntries } from "@/domain/entryPrefill";
 import type { Mix } from "@/domain/lab/mix";
 import type { EntrySummary } from "@/domain/logEntry";
-import type { PlantSummary } from "@/domain/plant";
+import type { Plant } from "@/domain/plant";
 import type { Project } from "@/domain/project";
 import { saveEntry } from "@/services/journal";
 import { api, type Tag } from "@/state/api";
@@ -20,7 +20,7 @@ const ENTRY_SUMMARY_TAGS: Tag[] = ["Entry", "Plant"];
 
 export interface QuickLogContext {
   project: Project;
-  plants: PlantSummary[];
+  plants: Plant[];
   latestEntries: LatestEntries;
   mix: Mix | null;
 }
@@ -52,7 +52,7 @@ export const {
           }: { projectId: string; mixId?: string | null; today: LocalDate }
         ): Promise<QuickLogContext> => ({
           project: await projects.get(projectId),
-          plants: await plants.list({ projectId }),
+          plants: await plants.listRecords(projectId),
           mix: mixId
             ? await mixes.find(mixId)
             : await mixes.findLatestUnlogged(getDayStart(today)),

@@ -18,6 +18,7 @@ const PLANT_SUMMARY_TAGS: Tag[] = [
 
 export const {
   useListPlantsQuery,
+  useListPlantRecordsQuery,
   useGetPlantQuery,
   useSavePlantsMutation,
   useChangeStagesMutation,
@@ -29,6 +30,11 @@ export const {
     listPlants: build.query(
       defineRead(PLANT_SUMMARY_TAGS, ({ plants }, filter: PlantFilter) =>
         plants.list(filter)
+      )
+    ),
+    listPlantRecords: build.query(
+      defineRead(["Plant"], ({ plants }, projectId: string) =>
+        plants.listRecords(projectId)
       )
     ),
     getPlant: build.query(

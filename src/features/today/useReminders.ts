@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
 import type { QueryState } from "@/components/feedback/queryState";
+import { useFocusedQueryOptions } from "@/components/useFocusedQueryOptions";
 import { mergeDueJarReminders } from "@/domain/harvest/jar";
 import { getDueStatus, sortReminders, type Reminder } from "@/domain/reminders/reminder";
 import { useNow } from "@/state/hooks";
@@ -13,7 +14,7 @@ export function useReminders(): {
   dueReminders: Reminder[];
 } {
   const now = useNow();
-  const query = useListRemindersQuery();
+  const query = useListRemindersQuery(undefined, useFocusedQueryOptions());
   const data = useMemo(
     () => query.data && mergeDueJarReminders(sortReminders(query.data, now), now),
     [query.data, now]

@@ -14,7 +14,7 @@ import { readSecretLockSettings, writeLockSettings } from "./lockSettingsStore";
 
 export interface LockState extends LockSettings {
   isLocked: boolean;
-  /** False until the first unlock of this launch; no diary screen is mounted before it. */
+  /** False until the first unlock of this launch. */
   hasUnlocked: boolean;
   /** The lock is on, but the phone has no screen lock to authenticate with. */
   isUnprotected: boolean;

@@ -21,7 +21,7 @@ const SOURCES: ReminderSource[] = [
     (await listPollinations(repositories, { isUncollectedOnly: true })).map(
       toPollinationReminder
     ),
-  async ({ jars }) => (await jars.list({ status: "curing" })).map(toJarReminder),
+  async ({ jars }) => (await jars.listNextBurps()).map(toJarReminder),
   async ({ settings }) => listBackupReminders(await settings.get()),
   async ({ soilBatches }) => listSoilReminders(await soilBatches.list())
 ];

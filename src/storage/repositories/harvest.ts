@@ -48,6 +48,13 @@ export class JarRepository extends RecordRepository<Jar> {
       );
   }
 
+  listNextBurps(): Promise<Pick<Jar, "id" | "label" | "nextBurpAt">[]> {
+    return this.orm
+      .select({ id: jars.id, label: jars.label, nextBurpAt: jars.nextBurpAt })
+      .from(jars)
+      .where(eq(jars.status, "curing"));
+  }
+
   async countCured(): Promise<number> {
     return this.orm.$count(jars, eq(jars.status, "cured"));
   }

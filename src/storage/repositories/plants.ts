@@ -113,6 +113,13 @@ export class PlantRepository extends RecordRepository<Plant> {
     return sortByName(rows);
   }
 
+  /** Without the joins and subqueries of `list`. */
+  async listRecords(projectId: string): Promise<Plant[]> {
+    return sortByName(
+      await this.orm.select().from(plants).where(eq(plants.projectId, projectId))
+    );
+  }
+
   async findSummary(id: string): Promise<PlantSummary | null> {
     const [summary] = await this.list({ ids: [id] });
     return summary ?? null;
@@ -124,7 +131,7 @@ export class PlantRepository extends RecordRepository<Plant> {
     count: number,
     createId: () => string
   ): Promise<void> {
-    const siblings = await this.list({ projectId: template.projectId });
+    const siblings = await this.listRecords(template.projectId);
     const names = generateNumberedNames(
       template.name,
       count,

@@ -7,8 +7,8 @@ import { useFeedback } from "@/components/feedback/useFeedback";
 import { useLongTask } from "@/components/feedback/useLongTask";
 import { startNewDiary } from "@/services/startNewDiary";
 import type { DiaryFailure } from "@/services/startup";
-import { openDiary } from "@/state/diarySlice";
 import { useAppDispatch, useServices } from "@/state/hooks";
+import { reloadDiary } from "@/state/thunks";
 
 import { RestoreButton } from "../components/RestoreButton";
 
@@ -47,7 +47,7 @@ export function RecoveryScreen({ failure }: { failure: DiaryFailure }): ReactNod
       "A new diary couldn't be started. Check your free space.",
       async (tracker) => {
         await startNewDiary(services, tracker);
-        await dispatch(openDiary());
+        await dispatch(reloadDiary());
       }
     );
   }
@@ -55,7 +55,7 @@ export function RecoveryScreen({ failure }: { failure: DiaryFailure }): ReactNod
   return (
     <FullScreenMessage icon="database-alert-outline" {...MESSAGES[failure]}>
       <LongTaskControls task={task}>
-        <Button label="Try again" onPress={() => dispatch(openDiary())} />
+        <Button label="Try again" onPress={() => dispatch(reloadDiary())} />
         <RestoreButton />
         {failure !== "newerVersion" && (
           <Button variant="plain" label="Start a new diary" onPress={requestNewDiary} />

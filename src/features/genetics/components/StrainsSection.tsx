@@ -9,6 +9,7 @@ import { ListBody } from "@/components/layout/ListBody";
 import { IconTile } from "@/components/layout/ListRow";
 import { Row, Stack } from "@/components/layout/Stack";
 import { useDisclosure } from "@/components/useDisclosure";
+import { useFocusedQueryOptions } from "@/components/useFocusedQueryOptions";
 import { describeStrain } from "@/domain/strain";
 import { joinParts, normalizeText } from "@/domain/text";
 import { useStackNavigation } from "@/routes";
@@ -18,7 +19,7 @@ import { StrainSheet } from "./StrainSheet";
 
 export function StrainsSection(): ReactNode {
   const navigation = useStackNavigation();
-  const query = useListStrainsQuery();
+  const query = useListStrainsQuery(undefined, useFocusedQueryOptions());
   const sheet = useDisclosure();
   const [searchText, setSearchText] = useState("");
   const searchKey = normalizeText(searchText);

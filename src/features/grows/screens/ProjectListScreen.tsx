@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/feedback/EmptyState";
 import { QueryView } from "@/components/feedback/QueryView";
 import { ListBody } from "@/components/layout/ListBody";
 import { Screen } from "@/components/layout/Screen";
+import { useFocusedQueryOptions } from "@/components/useFocusedQueryOptions";
 import { formatLongDate } from "@/domain/dateText";
 import { TodayCard } from "@/features/today/components/TodayCard";
 import { useReminders } from "@/features/today/useReminders";
@@ -17,8 +18,17 @@ import { useListProjectOverviewsQuery } from "../queries";
 
 export function ProjectListScreen({ navigation }: RouteProps<"ProjectList">): ReactNode {
   const today = useToday();
-  const query = useListProjectOverviewsQuery({ archived: false });
-  const { dueReminders } = useReminders();
+  const projectsQuery = useListProjectOverviewsQuery(
+    { archived: false },
+    useFocusedQueryOptions()
+  );
+  const { query: remindersQuery, dueReminders } = useReminders();
+  // Waiting for both keeps the Today card from pushing the list down under a finger.
+  const areRemindersPending =
+    remindersQuery.data === undefined && !remindersQuery.isError;
+  const query = areRemindersPending
+    ? { ...projectsQuery, data: undefined }
+    : projectsQuery;
   const openForm = (): void => navigation.navigate("ProjectForm", {});
 
   return (

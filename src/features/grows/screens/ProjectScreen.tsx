@@ -66,7 +66,9 @@ export function ProjectScreen({ navigation, route }: RouteProps<"Project">): Rea
           }
         >
           {section === "plants" && <PlantsSection project={project} />}
-          {section === "timeline" && <ProjectTimeline project={project} />}
+          {section === "timeline" && (
+            <ProjectTimeline projectId={projectId} lightChanges={project.lightChanges} />
+          )}
           {section === "problems" && <ProblemsSection projectId={projectId} />}
           {section === "setup" && <SetupSection projectId={projectId} />}
           {section === "charts" && <ChartsSection projectId={projectId} />}

@@ -1,23 +1,31 @@
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 
 import { FilterChip } from "@/components/controls/FilterChip";
 import { toRecordOptions } from "@/components/controls/options";
-import type { Project } from "@/domain/project";
+import type { LightChange } from "@/domain/project";
 import { listMilestones } from "@/domain/timeline";
-import { useListPlantsQuery } from "@/features/plants/queries";
+import { useListPlantRecordsQuery } from "@/features/plants/queries";
 
 import { Timeline } from "./Timeline";
 
-export function ProjectTimeline({ project }: { project: Project }): ReactNode {
+interface Props {
+  projectId: string;
+  lightChanges: LightChange[];
+}
+
+export const ProjectTimeline = memo(function ProjectTimeline({
+  projectId,
+  lightChanges
+}: Props): ReactNode {
   const [plantId, setPlantId] = useState<string | null>(null);
-  const { data: plants = [] } = useListPlantsQuery({ projectId: project.id });
+  const { data: plants = [] } = useListPlantRecordsQuery(projectId);
   const visiblePlants = plantId ? plants.filter(({ id }) => id === plantId) : plants;
 
   return (
     <Timeline
-      projectId={project.id}
+      projectId={projectId}
       plantId={plantId}
-      milestones={listMilestones(visiblePlants, project.lightChanges)}
+      milestones={listMilestones(visiblePlants, lightChanges)}
       plantFilter={
         plants.length > 1 && (
           <FilterChip
@@ -31,4 +39,4 @@ export function ProjectTimeline({ project }: { project: Project }): ReactNode {
       }
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/controls/Button";
@@ -9,8 +9,14 @@ import { useServices } from "@/state/hooks";
 import { useLockState } from "../useLockState";
 import { Cover } from "./Cover";
 
+interface Props {
+  /** The lock settings have not been read yet. */
+  isOpening: boolean;
+  children: ReactNode;
+}
+
 /** Hides `children` while locked without unmounting them, which preserves unsaved forms. */
-export function LockGate({ children }: PropsWithChildren): ReactNode {
+export function LockGate({ isOpening, children }: Props): ReactNode {
   const { isLocked, hasUnlocked, activity } = useLockState();
   return (
     <>
@@ -19,9 +25,9 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
         collapsable={false}
         style={[styles.content, isLocked && styles.hidden]}
       >
-        {hasUnlocked && children}
+        {(isOpening || hasUnlocked) && children}
       </View>
-      {(isLocked || activity !== "active") && (
+      {!isOpening && (isLocked || activity !== "active") && (
         <Cover>{isLocked && <UnlockPrompt />}</Cover>
       )}
     </>

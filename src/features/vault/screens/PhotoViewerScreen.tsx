@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Gallery } from "react-native-zoom-toolkit";
 
 import { IconButton } from "@/components/controls/IconButton";
@@ -6,7 +7,6 @@ import { QueryScreen } from "@/components/feedback/QueryView";
 import { useFeedback } from "@/components/feedback/useFeedback";
 import { Footer } from "@/components/layout/Footer";
 import { Screen } from "@/components/layout/Screen";
-import { Stack } from "@/components/layout/Stack";
 import { useLayoutSize } from "@/components/useLayoutSize";
 import { formatDateTime } from "@/domain/dateText";
 import type { Photo } from "@/domain/photo";
@@ -86,7 +86,10 @@ function PhotoViewer({ photos, photo, onSelect }: Props): ReactNode {
         />
       }
     >
-      <Stack fill onLayout={handleLayout} style={{ overflow: "hidden" }}>
+      <GestureHandlerRootView
+        onLayout={handleLayout}
+        style={{ flex: 1, overflow: "hidden" }}
+      >
         {size.width > 0 && (
           <Gallery
             // Gallery tracks its position by index, so it remounts when the indexes change.
@@ -107,7 +110,7 @@ function PhotoViewer({ photos, photo, onSelect }: Props): ReactNode {
             onIndexChange={(newIndex) => onSelect(photos[newIndex])}
           />
         )}
-      </Stack>
+      </GestureHandlerRootView>
       <Footer>
         <PhotoCaption photo={photo} />
       </Footer>
