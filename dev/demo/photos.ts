@@ -12,7 +12,7 @@ const WIDTH = 1200;
 const HEIGHT = 900;
 
 /** Draws foliage on a canvas; `variant` varies its colour and layout. */
-export function drawDemoImage(variant: number): PickedImage {
+function drawDemoImage(variant: number): PickedImage {
   const canvas = Object.assign(document.createElement("canvas"), {
     width: WIDTH,
     height: HEIGHT

@@ -7,10 +7,10 @@ import {
   openConnection
 } from "@/device/expo/sqlite";
 
-/** Real expo-sqlite. Its browser build cannot rename a file, so `moveAside` deletes it. */
+/** Real expo-sqlite. Its browser build cannot rename a file, so `quarantine` deletes it. */
 export const browserDatabase: DatabaseDriver = {
   open: openConnection,
   deserialize: deserializeConnection,
-  moveAside: () => deleteDatabaseAsync(DATABASE_FILE_NAME),
+  quarantine: () => deleteDatabaseAsync(DATABASE_FILE_NAME),
   deleteAll: () => deleteDatabaseAsync(DATABASE_FILE_NAME)
 };

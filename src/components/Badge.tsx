@@ -12,7 +12,7 @@ interface Props {
   tone?: Tone;
 }
 
-export function Badge({ label, tone = "quiet" }: Props): ReactNode {
+export function Badge({ label, tone = "muted" }: Props): ReactNode {
   const styles = useStyles();
   const borderColor = usePalette()[tone];
   return (

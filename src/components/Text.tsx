@@ -34,5 +34,5 @@ export function Text({
 
 /** Secondary text under or beside a title. */
 export function Caption(props: Props): ReactNode {
-  return <Text variant="meta" tone="quiet" {...props} />;
+  return <Text variant="meta" tone="muted" {...props} />;
 }

@@ -16,8 +16,8 @@ export interface DatabaseDriver {
   /** Opens a serialized database in memory. */
   deserialize(bytes: Uint8Array): Promise<SqlConnection>;
   /** Renames the closed database, so that the next `open` creates a new one. */
-  moveAside(): Promise<void>;
-  /** Deletes the closed database, and those that were moved aside. */
+  quarantine(): Promise<void>;
+  /** Deletes the closed database, and those that were quarantined. */
   deleteAll(): Promise<void>;
 }
 

@@ -46,7 +46,7 @@ export const AppNavigator = memo(function AppNavigator({
           headerShown: false,
           tabBarAccessibilityLabel: route.name,
           tabBarAllowFontScaling: false,
-          tabBarInactiveTintColor: palette.quiet,
+          tabBarInactiveTintColor: palette.muted,
           tabBarLabelPosition: "below-icon",
           tabBarLabelStyle: styles.label,
           tabBarIconStyle: styles.icon,
@@ -55,7 +55,7 @@ export const AppNavigator = memo(function AppNavigator({
             <View style={[styles.icon, focused && styles.activeIcon]}>
               <Icon
                 name={TABS[route.name].icon}
-                tone={focused ? "accent" : "quiet"}
+                tone={focused ? "accent" : "muted"}
                 size={22}
               />
             </View>
@@ -87,5 +87,5 @@ const useStyles = createStylesHook((palette) => ({
     height: 30,
     borderRadius: PILL_RADIUS
   },
-  activeIcon: { backgroundColor: palette.wash }
+  activeIcon: { backgroundColor: palette.accentContainer }
 }));

@@ -38,14 +38,14 @@ async function readVaultPhotos(
   return photos;
 }
 
-/** Moves a database that cannot be opened aside, and starts one that holds the vault's photos. */
+/** Quarantines a database that cannot be opened, and starts one that holds the vault's photos. */
 export async function startNewDiary(
   { device, storage }: Services,
   tracker: ProgressTracker
 ): Promise<void> {
   const vaultPhotos = await readVaultPhotos(device, tracker);
   const at = device.clock.getNow().toISOString();
-  await device.database.moveAside();
+  await device.database.quarantine();
   await storage.open();
   await storage.write(async ({ photos }) => {
     for (const photo of vaultPhotos) await photos.save({ ...photo, ...NO_OWNER, at });

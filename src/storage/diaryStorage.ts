@@ -16,7 +16,7 @@ export interface DiaryStorage {
   isOpen(): boolean;
   isCorrupt(): Promise<boolean>;
   takeSnapshot(): Promise<Snapshot>;
-  /** Replaces every record in one step. A database that is not open is moved aside first. */
+  /** Replaces every record in one step. A database that is not open is quarantined first. */
   replaceWith(snapshot: OpenDatabase): Promise<void>;
   close(): Promise<void>;
 }

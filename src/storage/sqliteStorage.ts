@@ -61,7 +61,7 @@ export class SqliteStorage implements DiaryStorage {
     return this.queue.enqueue(async () => {
       if (this.database) return copySnapshot(snapshot, this.database.connection);
 
-      await this.driver.moveAside();
+      await this.driver.quarantine();
       const connection = await this.driver.open();
       await copySnapshot(snapshot, connection).finally(() => connection.close());
     });

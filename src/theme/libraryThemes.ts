@@ -11,7 +11,7 @@ import { FONTS } from "./tokens";
 
 export function createPaperTheme(palette: Palette): MD3Theme {
   const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
-  const { accent, onAccent, wash, card, text, quiet } = palette;
+  const { accent, onAccent, accentContainer, card, text, muted } = palette;
   return {
     ...base,
     fonts: configureFonts({
@@ -21,30 +21,30 @@ export function createPaperTheme(palette: Palette): MD3Theme {
       ...base.colors,
       primary: accent,
       onPrimary: onAccent,
-      primaryContainer: wash,
+      primaryContainer: accentContainer,
       onPrimaryContainer: accent,
       secondary: accent,
       onSecondary: onAccent,
-      secondaryContainer: wash,
+      secondaryContainer: accentContainer,
       onSecondaryContainer: accent,
       tertiary: accent,
       onTertiary: onAccent,
-      tertiaryContainer: wash,
+      tertiaryContainer: accentContainer,
       onTertiaryContainer: accent,
       background: palette.screen,
       onBackground: text,
       surface: card,
       onSurface: text,
       surfaceVariant: palette.panelDeep,
-      onSurfaceVariant: quiet,
+      onSurfaceVariant: muted,
       surfaceDisabled: palette.outline,
-      onSurfaceDisabled: quiet,
+      onSurfaceDisabled: muted,
       outline: palette.inputOutline,
       outlineVariant: palette.outline,
       error: palette.danger,
       inverseSurface: text,
       inverseOnSurface: palette.screen,
-      inversePrimary: wash,
+      inversePrimary: accentContainer,
       backdrop: palette.scrim,
       elevation: {
         level0: "transparent",

@@ -1,6 +1,6 @@
 /** The colour roles that text, icons and chart marks can take. */
 export type Tone =
-  "text" | "quiet" | "accent" | "onAccent" | "good" | "caution" | "info" | "danger";
+  "text" | "muted" | "accent" | "onAccent" | "good" | "caution" | "info" | "danger";
 
 export interface Palette extends Record<Tone, string> {
   isDark: boolean;
@@ -10,9 +10,9 @@ export interface Palette extends Record<Tone, string> {
   panelDeep: string;
   outline: string;
   inputOutline: string;
-  wash: string;
+  accentContainer: string;
   scrim: string;
-  shade: string;
+  shadow: string;
 }
 
 export const LIGHT_PALETTE: Palette = {
@@ -24,16 +24,16 @@ export const LIGHT_PALETTE: Palette = {
   outline: "#D7E3D5",
   inputOutline: "#748474",
   text: "#122012",
-  quiet: "#5F6F5F",
+  muted: "#5F6F5F",
   accent: "#166534",
-  wash: "#DCFCE7",
+  accentContainer: "#DCFCE7",
   onAccent: "#FFFFFF",
   good: "#166534",
   caution: "#B45309",
   info: "#2563EB",
   danger: "#B91C1C",
   scrim: "rgba(8, 16, 8, 0.5)",
-  shade: "rgba(18, 32, 18, 0.06)"
+  shadow: "rgba(18, 32, 18, 0.06)"
 };
 
 export const DARK_PALETTE: Palette = {
@@ -45,14 +45,14 @@ export const DARK_PALETTE: Palette = {
   outline: "#283545",
   inputOutline: "#6B7C92",
   text: "#F4F7FB",
-  quiet: "#C9D4DF",
+  muted: "#C9D4DF",
   accent: "#78AAFF",
-  wash: "#16263A",
+  accentContainer: "#16263A",
   onAccent: "#0E141B",
   good: "#8FA06E",
   caution: "#E3BE63",
   info: "#78AAFF",
   danger: "#E29B9B",
   scrim: "rgba(0, 0, 0, 0.65)",
-  shade: "rgba(0, 0, 0, 0.25)"
+  shadow: "rgba(0, 0, 0, 0.25)"
 };

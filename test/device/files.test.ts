@@ -87,18 +87,18 @@ describe("the database files", () => {
   beforeEach(async () => {
     for (const name of ["cloche.db", "cloche.db-journal"])
       new File(directory, name).create({ intermediates: true, overwrite: true });
-    await driver.moveAside();
+    await driver.quarantine();
   });
   afterEach(() => directory.delete());
 
-  test("are moved aside together", () => {
+  test("are quarantined together", () => {
     expect(listNames()).toEqual([
       expect.stringMatching(/unreadable-\d+$/),
       expect.stringMatching(/unreadable-\d+-journal$/)
     ]);
   });
 
-  test("are deleted even after being moved aside", async () => {
+  test("are deleted even after being quarantined", async () => {
     await driver.deleteAll();
     expect(listNames()).toEqual([]);
   });

@@ -130,3 +130,18 @@ test.each([
     expectedCount
   );
 });
+
+test("a reservoir check and a top-up on one day are charted separately", async () => {
+  await storage.write(async ({ entries }) => {
+    await entries.save(
+      buildEntry({ id: "check", type: "water", waterKind: "reservoirCheck", ecMs: 1.9 })
+    );
+    await entries.save(
+      buildEntry({ id: "topUp", type: "water", waterKind: "topUp", ecMs: 1.1 })
+    );
+  });
+  const { series } = await storage.read((repositories) =>
+    loadChartData(repositories, { projectId: "tent", dayCount: 7, today: "2027-01-07" })
+  );
+  expect(series).toMatchObject({ reservoirEcMs: [{ y: 1.9 }], ecMs: [{ y: 1.1 }] });
+});

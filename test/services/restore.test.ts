@@ -184,9 +184,9 @@ describe("with a database that cannot be opened", () => {
     await loadDiary(services);
   });
 
-  test("a restore moves it aside", async () => {
+  test("a restore quarantines it", async () => {
     await restoreBytes(services, backupBytes);
-    expect(services.device.database.movedAside).toEqual([corruptDatabase]);
+    expect(services.device.database.quarantined).toEqual([corruptDatabase]);
     expect(dumpDiary(services.device)).toEqual(newDiary);
   });
 

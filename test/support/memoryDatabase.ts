@@ -11,7 +11,7 @@ function openSqlite(bytes?: Uint8Array): Database.Database {
 
 /** Real SQLite, in memory. It is its own connection, and its data outlives `close`. */
 export class MemoryDatabase implements DatabaseDriver, SqlConnection {
-  movedAside: Database.Database[] = [];
+  quarantined: Database.Database[] = [];
 
   constructor(public sqlite = openSqlite()) {}
 
@@ -23,13 +23,13 @@ export class MemoryDatabase implements DatabaseDriver, SqlConnection {
     return new MemoryDatabase(openSqlite(bytes));
   }
 
-  async moveAside() {
-    this.movedAside.push(this.sqlite);
+  async quarantine() {
+    this.quarantined.push(this.sqlite);
     this.sqlite = openSqlite();
   }
 
   async deleteAll() {
-    this.movedAside = [];
+    this.quarantined = [];
     this.sqlite = openSqlite();
   }
 

@@ -13,7 +13,7 @@ export function ChartLabel({
     <SvgText
       fontFamily={isStrong ? FONTS.semibold : FONTS.regular}
       fontSize={isStrong ? 12 : 11}
-      fill={isStrong ? palette.text : palette.quiet}
+      fill={isStrong ? palette.text : palette.muted}
       {...props}
     />
   );

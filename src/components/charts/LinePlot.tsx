@@ -107,7 +107,7 @@ export const LinePlot = memo(function LinePlot({
           width={xScale(toX) - xScale(fromX)}
           y={yScale(max)}
           height={yScale(min) - yScale(max)}
-          fill={palette.wash}
+          fill={palette.accentContainer}
         />
       ))}
       {yScale.ticks(3).map((tick) => (

@@ -127,7 +127,7 @@ const useStyles = createStylesHook((palette) => ({
     minHeight: MIN_TARGET_SIZE,
     borderRadius: RADIUS
   },
-  today: { backgroundColor: palette.wash },
+  today: { backgroundColor: palette.accentContainer },
   selected: { backgroundColor: palette.accent },
   disabled: { opacity: 0.4 }
 }));

@@ -49,7 +49,7 @@ export function Input({
         autoComplete="off"
         importantForAutofill="no"
         keyboardAppearance={palette.isDark ? "dark" : "light"}
-        placeholderTextColor={palette.quiet}
+        placeholderTextColor={palette.muted}
         cursorColor={palette.accent}
         {...props}
         onFocus={() => changeFocus(true)}

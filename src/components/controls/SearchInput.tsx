@@ -17,7 +17,7 @@ export function SearchInput(props: Props): ReactNode {
       placeholder={props.label}
       autoCorrect={false}
       returnKeyType="search"
-      leading={<Icon name="magnify" tone="quiet" />}
+      leading={<Icon name="magnify" tone="muted" />}
     />
   );
 }

@@ -34,13 +34,13 @@ export function SelectButton({
     >
       <>
         <Text
-          tone={valueText ? "text" : "quiet"}
+          tone={valueText ? "text" : "muted"}
           numberOfLines={1}
           style={{ flex: 1, fontSize: 16 }}
         >
           {text}
         </Text>
-        <Icon name={icon} tone="quiet" />
+        <Icon name={icon} tone="muted" />
       </>
     </TouchableRipple>
   );

@@ -29,14 +29,14 @@ export function SwitchRow({ label, hint, value, disabled, onChange }: Props): Re
     >
       <Row gap={12} style={styles.row}>
         <Stack fill gap={2}>
-          <Text variant="label" tone={disabled ? "quiet" : "text"}>
+          <Text variant="label" tone={disabled ? "muted" : "text"}>
             {label}
           </Text>
           {hint ? <Caption>{hint}</Caption> : null}
         </Stack>
         <Icon
           name={value ? "toggle-switch" : "toggle-switch-off-outline"}
-          tone={value ? "accent" : "quiet"}
+          tone={value ? "accent" : "muted"}
           size={44}
         />
       </Row>

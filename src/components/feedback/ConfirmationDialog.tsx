@@ -42,7 +42,7 @@ export function ConfirmationDialog({
           <Text role="heading" variant="section">
             {title}
           </Text>
-          <Text tone="quiet">{message}</Text>
+          <Text tone="muted">{message}</Text>
           <Stack gap={8}>
             <Button
               label={confirmLabel}

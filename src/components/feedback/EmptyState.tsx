@@ -27,7 +27,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         <Text role="heading" variant="section" centered>
           {title}
         </Text>
-        <Text tone="quiet" centered>
+        <Text tone="muted" centered>
           {message}
         </Text>
       </Stack>
@@ -44,7 +44,7 @@ const useStyles = createStylesHook((palette) => ({
     width: 76,
     height: 76,
     borderRadius: PILL_RADIUS,
-    backgroundColor: palette.wash
+    backgroundColor: palette.accentContainer
   },
   copy: { width: "100%", maxWidth: 320 }
 }));

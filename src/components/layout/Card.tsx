@@ -17,7 +17,7 @@ export interface CardProps {
   leading?: ReactNode;
   /** A badge or button beside the title. It wraps below on narrow screens. */
   trailing?: ReactNode;
-  /** Fills the card with the accent wash; for the lead card of a screen. */
+  /** Fills the card with `accentContainer`; for the lead card of a screen. */
   highlighted?: boolean;
   outlineTone?: Tone;
   onPress?: () => void;
@@ -84,9 +84,9 @@ const useStyles = createStylesHook((palette) => ({
     borderWidth: 1,
     borderRadius: RADIUS,
     backgroundColor: palette.card,
-    boxShadow: `0 4px 10px ${palette.shade}`
+    boxShadow: `0 4px 10px ${palette.shadow}`
   },
   wideHeading: { flexBasis: 200 },
-  highlighted: { backgroundColor: palette.wash },
+  highlighted: { backgroundColor: palette.accentContainer },
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 }
 }));

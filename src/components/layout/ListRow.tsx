@@ -46,10 +46,10 @@ export function ListRow({
       <Stack fill gap={0}>
         <Text variant="label">{title}</Text>
         {subtitle ? (
-          <Caption tone={tone === "danger" ? tone : "quiet"}>{subtitle}</Caption>
+          <Caption tone={tone === "danger" ? tone : "muted"}>{subtitle}</Caption>
         ) : null}
       </Stack>
-      {onPress && trailing === undefined && <Icon name="chevron-right" tone="quiet" />}
+      {onPress && trailing === undefined && <Icon name="chevron-right" tone="muted" />}
     </>
   );
 

@@ -97,10 +97,10 @@ function OptionList<Value>({
           />
         ))}
         {matches.length === 0 && (
-          <Text tone="quiet">{name ? `Nothing matches “${name}”.` : emptyMessage}</Text>
+          <Text tone="muted">{name ? `Nothing matches “${name}”.` : emptyMessage}</Text>
         )}
         {matches.length > MAX_VISIBLE_OPTIONS && (
-          <Text tone="quiet">
+          <Text tone="muted">
             Type to find the other {matches.length - MAX_VISIBLE_OPTIONS}.
           </Text>
         )}

@@ -10,7 +10,7 @@ export function createDatabaseDriver(directory: Directory): DatabaseDriver {
   return {
     open: () => openConnection(directory.uri),
     deserialize: deserializeConnection,
-    async moveAside() {
+    async quarantine() {
       const newName = `${DATABASE_FILE_NAME}.unreadable-${Date.now()}`;
       for (const suffix of FILE_SUFFIXES) {
         const file = new File(directory, DATABASE_FILE_NAME + suffix);

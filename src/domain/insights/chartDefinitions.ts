@@ -14,6 +14,8 @@ export const CHART_DEFINITIONS: ChartDefinition[] = [
   { title: "Humidity", quantity: "percent", field: "humidityPct" },
   { title: "Feed EC", quantity: "ec", field: "ecMs", runoffField: "runoffEcMs" },
   { title: "Feed pH", quantity: "ph", field: "ph", runoffField: "runoffPh" },
+  { title: "Reservoir EC", quantity: "ec", field: "reservoirEcMs" },
+  { title: "Reservoir pH", quantity: "ph", field: "reservoirPh" },
   { title: "Water", quantity: "waterAmount", field: "waterMl" },
   { title: "Height", quantity: "height", field: "heightCm" }
 ];

@@ -2,7 +2,16 @@ import { getDayNumber, type DateRange } from "../calendar";
 
 export const SERIES_FIELDS = {
   climate: ["tempC", "humidityPct", "vpdKpa"],
-  care: ["ph", "runoffPh", "ecMs", "runoffEcMs", "waterMl", "heightCm"]
+  care: [
+    "ph",
+    "runoffPh",
+    "ecMs",
+    "runoffEcMs",
+    "reservoirPh",
+    "reservoirEcMs",
+    "waterMl",
+    "heightCm"
+  ]
 } as const;
 
 export type SeriesField = (typeof SERIES_FIELDS)[keyof typeof SERIES_FIELDS][number];

@@ -39,8 +39,14 @@ export interface EntryScope {
 
 type SeriesRow<Field extends SeriesField> = { x: number } & Record<Field, number | null>;
 
-function selectMean(column: SQLWrapper): SQL<number | null> {
-  return sql`avg(${column})`;
+const isFeed = sql`${entries.waterKind} is not 'reservoirCheck'`;
+const isReservoirReading = inArray(entries.waterKind, [
+  "reservoirCheck",
+  "reservoirChange"
+]);
+
+function selectMean(column: SQLWrapper, condition: SQL = sql`true`): SQL<number | null> {
+  return sql`avg(${column}) filter (where ${condition})`;
 }
 
 /** The mean of a `climate` column, weighted by the readings that each row stands for. */
@@ -107,9 +113,11 @@ export class StatisticsRepository extends Repository {
     const careRows = await this.orm
       .select({
         x: meanTimeMs,
-        ph: selectMean(entries.ph),
+        ph: selectMean(entries.ph, isFeed),
+        ecMs: selectMean(entries.ecMs, isFeed),
+        reservoirPh: selectMean(entries.ph, isReservoirReading),
+        reservoirEcMs: selectMean(entries.ecMs, isReservoirReading),
         runoffPh: selectMean(entries.runoffPh),
-        ecMs: selectMean(entries.ecMs),
         runoffEcMs: selectMean(entries.runoffEcMs),
         heightCm: selectMean(entries.heightCm),
         waterMl: this.selectWaterTotal(scope)

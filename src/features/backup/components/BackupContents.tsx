@@ -21,7 +21,7 @@ export function BackupContents({
   const today = useToday();
   return (
     <>
-      <Text tone="quiet">Made {formatDateTime(manifest.createdAt, today)}</Text>
+      <Text tone="muted">Made {formatDateTime(manifest.createdAt, today)}</Text>
       {TABLE_LABELS.map((labels, index) => (
         <Tiles key={index}>
           {toOptions(labels).map(({ value, label }) => (

@@ -50,7 +50,7 @@ export function BackupScreen({ navigation }: RouteProps<"Backup">): ReactNode {
   return (
     <Screen overline="Encrypted" title="Make a backup">
       <ScrollBody>
-        <Text tone="quiet">
+        <Text tone="muted">
           One file holds every record and photo. Nothing goes to a cloud, so a new phone
           starts empty unless you bring this file.
         </Text>

@@ -48,7 +48,7 @@ export function FamilyTree({ root }: { root: FamilyNode }): ReactNode {
                 width={nodeWidth}
                 height={NODE_HEIGHT}
                 rx={RADIUS}
-                fill={node === root ? palette.wash : palette.card}
+                fill={node === root ? palette.accentContainer : palette.card}
                 stroke={node === root ? palette.accent : palette.inputOutline}
               />
               <ChartLabel isStrong x={NODE_PADDING} y={20}>

@@ -42,7 +42,7 @@ export const ProjectCard = memo(function ProjectCard({
         ) : (
           <Badge
             label={project.hasEnded ? joinParts(label, "ended") : label}
-            tone={stage ? STAGE_TONES[stage] : "quiet"}
+            tone={stage ? STAGE_TONES[stage] : "muted"}
           />
         )
       }

@@ -59,7 +59,7 @@ export function ScanScreen({ navigation }: RouteProps<"Scan">): ReactNode {
             <View style={styles.viewfinder}>
               <scanner.Viewfinder onScan={openJar} />
             </View>
-            <Text tone="quiet" centered>
+            <Text tone="muted" centered>
               Point the camera at the code on a jar.
             </Text>
           </>

@@ -83,7 +83,7 @@ const Charts = memo(function Charts({
     ...milestones.map(({ date, title, detail }) => ({
       label: `${title} (${detail})`,
       x: parseLocalDate(date).getTime(),
-      tone: "quiet" as const
+      tone: "muted" as const
     })),
     ...problems.map(({ openedAt, title }) => ({
       label: `problem: ${title}`,

@@ -62,7 +62,7 @@ export function RunComparison({ runs }: Props): ReactNode {
             quantity={quantity}
             series={series}
             xDomain={[Math.min(1, ...days), Math.max(7, ...days)]}
-            markers={[{ x: 1, tone: "quiet" }]}
+            markers={[{ x: 1, tone: "muted" }]}
             formatTick={formatFlowerDay}
           />
         );

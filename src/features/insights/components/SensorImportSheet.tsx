@@ -107,7 +107,7 @@ function SensorPreview({
   const units = useUnits();
   return (
     <>
-      <Text tone="quiet">{formatTimeSpan(firstAt, lastAt, useToday())}</Text>
+      <Text tone="muted">{formatTimeSpan(firstAt, lastAt, useToday())}</Text>
       <Tiles>
         <Tile label="Readings" value={String(total.count)} />
         <Tile

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { ResultCard, type ResultStatus } from "@/components/layout/ResultCard";
 import { Tile, Tiles } from "@/components/layout/Tiles";
@@ -33,7 +34,8 @@ function describeStatus(plan: MixPlan, units: Units): ResultStatus | undefined {
 /** Pinned above the mixer's inputs. */
 export function LiveEcCard({ plan }: { plan: MixPlan }): ReactNode {
   const units = useUnits();
-  const isCompact = useIsCompactWindow();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCompact = useIsCompactWindow() || isKeyboardVisible;
   const targetText =
     plan.targetEc === null || plan.targetEc < 0
       ? MISSING_VALUE

@@ -40,7 +40,7 @@ export function StrengthSheet({ nutrientForm, onResult, onClose }: Props): React
         <Button label="Use this strength" onPress={handleSubmit(submitMeasurement)} />
       }
     >
-      <Text tone="quiet">
+      <Text tone="muted">
         Measure some water, stir in a known dose, then measure again.
       </Text>
       <NumberField

@@ -41,7 +41,7 @@ function UnlockPrompt(): ReactNode {
 
   return (
     <>
-      <Text tone="quiet" centered>
+      <Text tone="muted" centered>
         Locked. Use your fingerprint, face or screen lock to open it.
       </Text>
       <Button icon="lock-open-outline" label="Unlock" onPress={() => lock.unlock()} />

@@ -24,7 +24,7 @@ export function PlantPhotosCard({
       }
       title="Photos"
       subtitle={latestPhotoId ? "Watch it grow, newest first" : "Add the first one"}
-      trailing={<Icon name="chevron-right" tone="quiet" />}
+      trailing={<Icon name="chevron-right" tone="muted" />}
       onPress={() => navigation.navigate("Vault", { projectId, plantId: id })}
     />
   );

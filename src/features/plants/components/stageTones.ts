@@ -6,6 +6,6 @@ export const STAGE_TONES: Record<Stage, Tone> = {
   veg: "good",
   flower: "caution",
   drying: "info",
-  done: "quiet",
-  dead: "quiet"
+  done: "muted",
+  dead: "muted"
 };

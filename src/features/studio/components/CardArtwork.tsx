@@ -8,7 +8,9 @@ import { usePalette } from "@/theme/styles";
 export function CardArtwork(): ReactNode {
   const palette = usePalette();
   return (
-    <View style={{ flex: 1, overflow: "hidden", backgroundColor: palette.wash }}>
+    <View
+      style={{ flex: 1, overflow: "hidden", backgroundColor: palette.accentContainer }}
+    >
       <Svg
         width="100%"
         height="100%"

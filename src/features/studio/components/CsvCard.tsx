@@ -25,7 +25,7 @@ export function CsvCard({ projectId }: { projectId: string }): ReactNode {
 
   return (
     <Card title="Journal as a spreadsheet">
-      <Text tone="quiet">
+      <Text tone="muted">
         Every entry of this grow, with dates, plant names and notes. This file is not
         encrypted.
       </Text>

@@ -87,7 +87,7 @@ export function UpdateCardView({
               card.title.length > MAX_LARGE_TITLE_LENGTH ? 19 : 24,
               "text"
             )}
-            {renderText(card.subtitle, "meta", 11, "quiet")}
+            {renderText(card.subtitle, "meta", 11, "muted")}
           </View>
           {card.climate.length > 0 && (
             <Row gap={6 * scale}>
@@ -104,14 +104,14 @@ export function UpdateCardView({
                   }}
                 >
                   {renderText(value, "cardTitle", 15, "text")}
-                  {renderText(label, "meta", 10, "quiet")}
+                  {renderText(label, "meta", 10, "muted")}
                 </Stack>
               ))}
             </Row>
           )}
           {card.details.length > 0 && (
             <Stack gap={2 * scale}>
-              {card.details.map((line) => renderText(line, "meta", 10, "quiet", 3))}
+              {card.details.map((line) => renderText(line, "meta", 10, "muted", 3))}
             </Stack>
           )}
           {renderText(card.note, "body", 11, "text", 3)}

@@ -33,7 +33,7 @@ export function PhotoImage({
     <View style={[styles.frame, style]}>
       {failedUri === uri ? (
         <>
-          <Icon name="image-off-outline" tone="quiet" />
+          <Icon name="image-off-outline" tone="muted" />
           <Caption numberOfLines={1}>Missing</Caption>
         </>
       ) : (
