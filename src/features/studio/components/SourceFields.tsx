@@ -35,12 +35,10 @@ export function SourceFields({
   const { data: entryPages } = useListEntriesInfiniteQuery(
     period === "entry" ? { projectId, plantId } : skipToken
   );
-  const entryOptions = entryPages?.pages
-    .flat()
-    .map((entry) => ({
-      value: entry.id,
-      label: joinParts(getEntryTitle(entry), formatDateTime(entry.at, today))
-    }));
+  const entryOptions = entryPages?.pages.flat().map((entry) => ({
+    value: entry.id,
+    label: joinParts(getEntryTitle(entry), formatDateTime(entry.at, today))
+  }));
 
   function resetSelection(): void {
     setValue("plantId", null);
