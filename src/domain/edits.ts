@@ -1,4 +1,4 @@
-import { UserFacingError } from "./errors";
+import { DeletedRecordError } from "./errors";
 
 /** A form's result, and the record that the form opened with unless it is new. */
 export interface Edit<Item> {
@@ -12,7 +12,7 @@ export function mergeEdit<Item extends object>(
   { original, edited }: Edit<Item>
 ): Item {
   if (!original) return edited;
-  if (!current) throw new UserFacingError("That record has been deleted.");
+  if (!current) throw new DeletedRecordError();
 
   const merged = { ...current };
   for (const key of Object.keys(edited) as (keyof Item)[]) {

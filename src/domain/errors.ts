@@ -3,6 +3,12 @@ import type { Instant } from "./calendar";
 /** An error whose `message` is written for display. No other error's message is shown. */
 export class UserFacingError extends Error {}
 
+export class DeletedRecordError extends UserFacingError {
+  constructor() {
+    super("That record has been deleted.");
+  }
+}
+
 const MAX_LISTED_DEPENDENTS = 5;
 
 /** Blocks the deletion of a record while `dependents` (descriptions of other records) reference it. */

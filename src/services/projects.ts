@@ -5,6 +5,7 @@ export async function deleteProject(
   { projects, plants }: Repositories,
   projectId: string
 ): Promise<void> {
-  for (const plant of await plants.list({ projectId })) await plants.preserveName(plant);
+  for (const plant of await plants.listRecords(projectId))
+    await plants.preserveName(plant);
   await projects.delete(projectId);
 }

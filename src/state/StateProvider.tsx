@@ -19,7 +19,7 @@ export function StateProvider({ device, children }: Props): ReactNode {
 
   useEffect(() => startApp(services, store.dispatch), [services, store]);
 
-  // Rendering `children` evaluates the UI libraries, so it waits until the database is opening.
+  // Screens format the current date on their first render, so they wait until `startApp` sets it.
   const hasStarted = useSyncExternalStore(
     store.subscribe,
     () => store.getState().clock.now !== ""

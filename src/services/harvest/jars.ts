@@ -7,10 +7,8 @@ export async function saveJar(
   { jars, burps, settings }: Repositories,
   jar: JarDraft
 ): Promise<void> {
-  const [lastBurp] = await burps.listByJar(jar.id);
-  await jars.save(
-    scheduleNextBurp(jar, lastBurp?.at, (await settings.get()).defaultBurpH)
-  );
+  const lastBurpAt = await burps.findLatestTime(jar.id);
+  await jars.save(scheduleNextBurp(jar, lastBurpAt, (await settings.get()).defaultBurpH));
 }
 
 export async function burpJars(

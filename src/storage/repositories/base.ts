@@ -7,7 +7,7 @@ import type {
 import type { SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import { splitIntoChunks } from "@/domain/collections";
-import { UserFacingError } from "@/domain/errors";
+import { DeletedRecordError } from "@/domain/errors";
 import { sortByName } from "@/domain/text";
 
 /** Keeps a statement under SQLite's limit of 32,766 parameters. */
@@ -41,7 +41,7 @@ export abstract class RecordRepository<Row extends { id: string }> extends Repos
   /** Like `find`, but rejects when no row has `id`. */
   async get(id: string): Promise<Row> {
     const row = await this.find(id);
-    if (!row) throw new UserFacingError("That record has been deleted.");
+    if (!row) throw new DeletedRecordError();
     return row;
   }
 

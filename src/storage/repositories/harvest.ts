@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 
+import type { Instant } from "@/domain/calendar";
 import type { BurpEvent, Jar, JarSummary } from "@/domain/harvest/jar";
 import type { Plant } from "@/domain/plant";
 
@@ -69,6 +70,16 @@ export class JarRepository extends RecordRepository<Jar> {
 
 export class BurpRepository extends RecordRepository<BurpEvent> {
   protected readonly table = burps;
+
+  async findLatestTime(jarId: string): Promise<Instant | undefined> {
+    const [row] = await this.orm
+      .select({ at: burps.at })
+      .from(burps)
+      .where(eq(burps.jarId, jarId))
+      .orderBy(desc(burps.at))
+      .limit(1);
+    return row?.at;
+  }
 
   /** Newest first. */
   listByJar(jarId: string): Promise<BurpEvent[]> {

@@ -15,7 +15,7 @@ import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { Card } from "@/components/layout/Card";
 import { isActive, isFinished } from "@/domain/plant";
 import { harvestSchema } from "@/domain/validation/harvest";
-import { useListPlantsQuery } from "@/features/plants/queries";
+import { useListPlantRecordsQuery } from "@/features/plants/queries";
 import type { RouteProps } from "@/routes";
 import { useToday } from "@/state/hooks";
 
@@ -29,7 +29,7 @@ export function HarvestFormScreen({
   const preselectedIds = preselected.map(({ id }) => id);
   const today = useToday();
   const { showMessage } = useFeedback();
-  const { data: projectPlants = preselected } = useListPlantsQuery({ projectId });
+  const { data: projectPlants = preselected } = useListPlantRecordsQuery(projectId);
   // When jarring plants that are already cut, living ones are not offered.
   const startsJarred = !preselected.every(isActive);
   const plants = projectPlants.filter(

@@ -10,7 +10,7 @@ import { USER_EDIT, useSchemaForm } from "@/components/forms/useSchemaForm";
 import { isFinished } from "@/domain/plant";
 import { createProblem, PROBLEM_CATEGORIES, SEVERITIES } from "@/domain/problem";
 import { problemSchema } from "@/domain/validation/journal";
-import { useListPlantsQuery } from "@/features/plants/queries";
+import { useListPlantRecordsQuery } from "@/features/plants/queries";
 import { PhotoField } from "@/features/vault/components/PhotoField";
 import { usePhotoImport } from "@/features/vault/usePhotoImport";
 import type { RouteProps } from "@/routes";
@@ -28,7 +28,7 @@ export function ProblemFormScreen({ route }: RouteProps<"ProblemForm">): ReactNo
     ...createProblem(newId, projectId, clock.getNow()),
     plantIds: plantId ? [plantId] : []
   };
-  const { data: plants = [] } = useListPlantsQuery({ projectId });
+  const { data: plants = [] } = useListPlantRecordsQuery(projectId);
   const selectablePlants = plants.filter(
     (plant) => !isFinished(plant) || problem.plantIds.includes(plant.id)
   );

@@ -14,7 +14,7 @@ import { CARD_PERIODS } from "@/domain/export/ranges";
 import type { Project } from "@/domain/project";
 import { joinParts } from "@/domain/text";
 import { useListEntriesInfiniteQuery } from "@/features/journal/queries";
-import { useListPlantsQuery } from "@/features/plants/queries";
+import { useListPlantRecordsQuery } from "@/features/plants/queries";
 import { useToday } from "@/state/hooks";
 
 import type { StudioValues } from "../studioForm";
@@ -31,7 +31,7 @@ export function SourceFields({
   projects
 }: Props): ReactNode {
   const today = useToday();
-  const { data: plants } = useListPlantsQuery({ projectId });
+  const { data: plants } = useListPlantRecordsQuery(projectId);
   const { data: entryPages } = useListEntriesInfiniteQuery(
     period === "entry" ? { projectId, plantId } : skipToken
   );

@@ -14,7 +14,7 @@ import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { isFinished } from "@/domain/plant";
 import { TASK_KINDS, type Task } from "@/domain/task";
 import { taskSchema } from "@/domain/validation/care";
-import { useListPlantsQuery } from "@/features/plants/queries";
+import { useListPlantRecordsQuery } from "@/features/plants/queries";
 import { useNewId, useToday } from "@/state/hooks";
 
 import { useSaveTaskMutation } from "../queries";
@@ -38,7 +38,7 @@ export function TaskSheet({
     snooze: null,
     ...template
   };
-  const { data: plants = [] } = useListPlantsQuery({ projectId });
+  const { data: plants = [] } = useListPlantRecordsQuery(projectId);
   const [saveTask] = useSaveTaskMutation();
   const form = useSchemaForm(taskSchema, task);
   const { control } = form;

@@ -12,7 +12,7 @@ import { Screen } from "@/components/layout/Screen";
 import { Row, Stack } from "@/components/layout/Stack";
 import { formatDateTime } from "@/domain/dateText";
 import { useListProjectsQuery } from "@/features/grows/queries";
-import { useListPlantsQuery } from "@/features/plants/queries";
+import { useListPlantRecordsQuery } from "@/features/plants/queries";
 import type { RouteProps } from "@/routes";
 import { useToday } from "@/state/hooks";
 
@@ -28,9 +28,7 @@ export function VaultScreen({ navigation, route }: RouteProps<"Vault">): ReactNo
   const { runMutation } = useFeedback();
   const query = useListPhotosInfiniteQuery(filter);
   const { data: projects } = useListProjectsQuery();
-  const { currentData: plants } = useListPlantsQuery(
-    projectId ? { projectId } : skipToken
-  );
+  const { currentData: plants } = useListPlantRecordsQuery(projectId ?? skipToken);
   const [savePhotos] = useSaveVaultPhotosMutation();
   const photoImport = usePhotoImport((photoIds) =>
     runMutation(savePhotos({ ...filter, photoIds }))
